@@ -1,0 +1,100 @@
+"""Access and refresh tokens, and the device sessions that they name."""
+
+import hashlib
+import hmac
+from dataclasses import dataclass
+from datetime import timedelta
+from typing import Literal
+from uuid import uuid4
+
+import jwt
+from sqlalchemy import delete
+from sqlalchemy.orm import Session
+
+from alecrim.auth.models import DeletedUser, DeviceSession, User
+from alecrim.auth.schemas import TokenPair
+from alecrim.columns import get_current_time
+from alecrim.errors import UnauthorizedError
+from alecrim.settings import Settings
+
+SIGNING_ALGORITHM = "HS256"
+SESSION_IDLE_LIFETIME = timedelta(days=90)
+
+TokenKind = Literal["access", "refresh"]
+
+
+@dataclass(frozen=True)
+class Principal:
+    user_id: str
+    role: str
+    device_session_id: str
+
+
+def hash_token(token: str) -> str:
+    return hashlib.sha256(token.encode()).hexdigest()
+
+
+def encode_token(settings: Settings, principal: Principal, kind: TokenKind) -> str:
+    claims: dict[str, object] = {
+        "sub": principal.user_id,
+        "role": principal.role,
+        "sid": principal.device_session_id,
+        "aud": kind,
+    }
+    # A refresh token expires with its DeviceSession row, which each refresh extends.
+    if kind == "access":
+        lifetime = timedelta(seconds=settings.access_token_lifetime_seconds)
+        claims["exp"] = get_current_time() + lifetime
+    return jwt.encode(claims, settings.secret_key.get_secret_value(), SIGNING_ALGORITHM)
+
+
+def decode_token(settings: Settings, token: str, kind: TokenKind) -> Principal:
+    secret_key = settings.secret_key.get_secret_value()
+    try:
+        claims = jwt.decode(token, secret_key, [SIGNING_ALGORITHM], audience=kind)
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError(f"The {kind} token is invalid or expired") from error
+    return Principal(claims["sub"], claims["role"], claims["sid"])
+
+
+def get_device_session(session: Session, principal: Principal) -> DeviceSession:
+    device_session = session.get(DeviceSession, principal.device_session_id)
+    if device_session is not None and device_session.expires_at > get_current_time():
+        return device_session
+    if session.get(DeletedUser, principal.user_id) is not None:
+        raise UnauthorizedError("The account was deleted", code="account_deleted")
+    raise UnauthorizedError("The device session was revoked or has expired")
+
+
+def create_device_session(session: Session, settings: Settings, user: User) -> TokenPair:
+    principal = Principal(user.id, user.role, str(uuid4()))
+    refresh_token = encode_token(settings, principal, "refresh")
+    session.add(
+        DeviceSession(
+            id=principal.device_session_id,
+            user_id=user.id,
+            refresh_token_hash=hash_token(refresh_token),
+            expires_at=get_current_time() + SESSION_IDLE_LIFETIME,
+        )
+    )
+    access_token = encode_token(settings, principal, "access")
+    return TokenPair(access_token=access_token, refresh_token=refresh_token)
+
+
+def refresh_device_session(session: Session, settings: Settings, refresh_token: str) -> TokenPair:
+    """Issue an access token.
+
+    The refresh token is not rotated: a lost response or a restored backup would otherwise leave
+    the phone with a token that the server no longer knows.
+    """
+    principal = decode_token(settings, refresh_token, "refresh")
+    device_session = get_device_session(session, principal)
+    if not hmac.compare_digest(device_session.refresh_token_hash, hash_token(refresh_token)):
+        raise UnauthorizedError("The refresh token does not match its device session")
+    device_session.expires_at = get_current_time() + SESSION_IDLE_LIFETIME
+    access_token = encode_token(settings, principal, "access")
+    return TokenPair(access_token=access_token, refresh_token=refresh_token)
+
+
+def revoke_device_session(session: Session, device_session_id: str) -> None:
+    session.execute(delete(DeviceSession).where(DeviceSession.id == device_session_id))

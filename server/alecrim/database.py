@@ -1,0 +1,74 @@
+"""SQLite connections and transactions."""
+
+import sqlite3
+import threading
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
+
+from sqlalchemy import Connection, create_engine, event
+from sqlalchemy.orm import Session
+
+from alecrim.settings import Settings
+
+BUSY_TIMEOUT_MILLISECONDS = 8000
+
+
+def configure_connection(connection: sqlite3.Connection, _connection_record: object) -> None:
+    # The driver must not begin transactions itself; begin_transaction chooses their mode.
+    connection.isolation_level = None
+    connection.execute(f"PRAGMA busy_timeout={BUSY_TIMEOUT_MILLISECONDS}")
+    connection.execute("PRAGMA journal_mode=WAL")
+    connection.execute("PRAGMA synchronous=FULL")
+    connection.execute("PRAGMA foreign_keys=ON")
+    connection.execute("PRAGMA secure_delete=ON")
+
+
+def begin_transaction(connection: Connection) -> None:
+    is_write = connection.get_execution_options().get("is_write", False)
+    connection.exec_driver_sql("BEGIN IMMEDIATE" if is_write else "BEGIN")
+
+
+def run_after_commit(session: Session, callback: Callable[[], None]) -> None:
+    """Run callback once the write transaction of session has committed."""
+    session.info["commit_callbacks"].append(callback)
+
+
+def notify_after_commit(session: Session, user_id: str) -> None:
+    """Announce a change to the devices of user_id once the transaction has committed."""
+    session.info["notified_user_ids"].add(user_id)
+
+
+class Database:
+    """Opens transactions. A route holds one in a `with` block, so it commits before the response.
+
+    A FastAPI dependency cannot own the transaction: it would hold the write lock while it waits
+    for a pool thread, and every pool thread could be waiting for that lock.
+    """
+
+    def __init__(self, settings: Settings, publish_change: Callable[[str], None]) -> None:
+        self.engine = create_engine(
+            settings.database_url, pool_size=20, max_overflow=-1, hide_parameters=True
+        )
+        event.listen(self.engine, "connect", configure_connection)
+        event.listen(self.engine, "begin", begin_transaction)
+        self._write_engine = self.engine.execution_options(is_write=True)
+        self._settings = settings
+        self._publish_change = publish_change
+        # Threads queue on this lock instead of polling in SQLite's busy handler.
+        self._write_lock = threading.Lock()
+
+    @contextmanager
+    def begin_read(self) -> Iterator[Session]:
+        with Session(self.engine) as session:
+            yield session
+
+    @contextmanager
+    def begin_write(self) -> Iterator[Session]:
+        session = Session(self._write_engine, expire_on_commit=False)
+        session.info.update(settings=self._settings, commit_callbacks=[], notified_user_ids=set())
+        with self._write_lock, session, session.begin():
+            yield session
+        for callback in session.info["commit_callbacks"]:
+            callback()
+        for user_id in session.info["notified_user_ids"]:
+            self._publish_change(user_id)

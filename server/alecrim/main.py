@@ -1,0 +1,52 @@
+"""API entry point: `uvicorn --factory alecrim.main:create_app`."""
+
+from fastapi import FastAPI
+
+from alecrim import health
+from alecrim.activity.router import router as activity_router
+from alecrim.auth.reset_router import router as password_reset_router
+from alecrim.auth.router import router as auth_router
+from alecrim.companion.router import router as companion_router
+from alecrim.consultations.router import router as consultations_router
+from alecrim.errors import ErrorBody, register_error_handlers
+from alecrim.foods.router import router as foods_router
+from alecrim.invites.router import router as invites_router
+from alecrim.records.router import create_record_router
+from alecrim.resources import WRITABLE_RESOURCES
+from alecrim.services import create_services
+from alecrim.settings import Settings
+from alecrim.sync.router import router as sync_router
+
+
+def create_api() -> FastAPI:
+    """Build the routes, which need no settings."""
+    app = FastAPI(
+        title="Alecrim",
+        version="1.0.0",
+        docs_url=None,
+        redoc_url=None,
+        openapi_url=None,
+        separate_input_output_schemas=False,
+        responses={"4XX": {"model": ErrorBody}},
+    )
+    register_error_handlers(app)
+    for router in (
+        health.router,
+        auth_router,
+        password_reset_router,
+        sync_router,
+        foods_router,
+        invites_router,
+        activity_router,
+        companion_router,
+        consultations_router,
+        *map(create_record_router, WRITABLE_RESOURCES),
+    ):
+        app.include_router(router)
+    return app
+
+
+def create_app(settings: Settings | None = None) -> FastAPI:
+    app = create_api()
+    app.state.services = create_services(settings or Settings())
+    return app
