@@ -1,0 +1,6 @@
+// PLACEHOLDER
+export type DeviceLock = object;
+
+export function createNativeDeviceLock(): DeviceLock {
+  return {};
+}

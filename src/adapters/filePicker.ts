@@ -1,0 +1,6 @@
+// PLACEHOLDER
+export type FilePicker = object;
+
+export function createNativeFilePicker(): FilePicker {
+  return {};
+}

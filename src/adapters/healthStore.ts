@@ -1,0 +1,6 @@
+// PLACEHOLDER
+export type HealthStore = object;
+
+export function createNativeHealthStore(): HealthStore {
+  return {};
+}

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+export type Recorder = object;
+
+export function createNativeRecorder(): Recorder {
+  return {};
+}
