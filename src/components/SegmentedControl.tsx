@@ -1,0 +1,80 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors, radii, TOUCH_TARGET } from '../constants/theme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+export interface Option<Value extends string> {
+  value: Value;
+  label: string;
+}
+
+interface Props<Value extends string> {
+  options: readonly Option<Value>[];
+  value: Value | '';
+  onChange(value: NoInfer<Value>): void;
+  /** `tabs` switch what is shown; `radio` is a form's choice. */
+  kind?: 'tabs' | 'radio';
+  label?: string;
+}
+
+/** Pills in one track, which scrolls sideways when they do not fit. */
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+  kind = 'tabs',
+  label,
+}: Props<Value>) {
+  const isRadio = kind === 'radio';
+  return (
+    <View style={styles.track}>
+      <ScrollView
+        horizontal
+        role={isRadio ? 'radiogroup' : 'tablist'}
+        aria-label={label}
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+      >
+        {options.map(option => {
+          const isSelected = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role={isRadio ? 'radio' : 'tab'}
+              {...(isRadio ? { 'aria-checked': isSelected } : { 'aria-selected': isSelected })}
+              onPress={() => onChange(option.value)}
+              style={styles.segment}
+            >
+              <View style={[styles.pill, isSelected && styles.selected]}>
+                <AppText variant="smallLabel" color={isSelected ? 'onPrimary' : 'text'}>
+                  {option.label}
+                </AppText>
+              </View>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.primaryOutline,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primaryTint,
+  },
+  content: { flexGrow: 1, paddingHorizontal: 4 },
+  segment: { flexGrow: 1, minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, paddingVertical: 4 },
+  pill: {
+    flexGrow: 1,
+    padding: 6,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+  selected: { backgroundColor: colors.primary },
+});

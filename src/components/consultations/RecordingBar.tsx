@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function RecordingBar() {
+  return null;
+}

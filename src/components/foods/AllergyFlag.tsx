@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function AllergyFlag(_props: { foodName: string; allergies: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type * as en from '../en/companion';
+
+export const companion: typeof en.companion = {};

@@ -1,0 +1,3 @@
+import type * as en from '../en/consultations';
+
+export const consultations: typeof en.consultations = {};

@@ -1,0 +1,3 @@
+import type * as en from '../en/evolution';
+
+export const evolution: typeof en.evolution = {};

@@ -1,0 +1,3 @@
+import type * as en from '../en/foods';
+
+export const foods: typeof en.foods = {};

@@ -1,0 +1,3 @@
+import type * as en from '../en/invites';
+
+export const invites: typeof en.invites = {};

@@ -1,0 +1,3 @@
+import type * as en from '../en/lock';
+
+export const lock: typeof en.lock = {};

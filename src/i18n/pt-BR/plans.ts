@@ -1,0 +1,3 @@
+import type * as en from '../en/plans';
+
+export const plans: typeof en.plans = {};

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import * as yup from 'yup';
+import { FormScreen } from '../../components/form/FormScreen';
+import { FormSection } from '../../components/form/FormSection';
+import { FormEmail, FormPassword, FormText } from '../../components/form/FormText';
+import { useAdapters } from '../../context/AdaptersContext';
+import { useValidators } from '../../context/FormatterContext';
+import { useAccountSession } from '../../context/SessionContext';
+import { useCredentialFields } from '../../hooks/useCredentialFields';
+import { useForm } from '../../hooks/useForm';
+import { hasErrorCode } from '../../services/apiError';
+import { signUp } from '../../services/auth.service';
+import { LIMITS } from '../../types/generated/limits';
+
+export function SignUpScreen() {
+  const { t } = useTranslation();
+  const session = useAccountSession();
+  const { deviceLocale } = useAdapters();
+  const { requiredText } = useValidators();
+  const { email, newPassword, newPasswordHint } = useCredentialFields();
+  const form = useForm({
+    initialValues: { name: '', email: '', password: '' },
+    schema: yup.object({
+      name: requiredText(LIMITS.SignUpRequest.name),
+      email,
+      password: newPassword,
+    }),
+    async onSubmit(values) {
+      try {
+        const credentials = await signUp(session.http, {
+          ...values,
+          role: 'nutritionist',
+          inviteCode: null,
+          timeZone: deviceLocale.getTimeZone(),
+          currency: deviceLocale.getCurrency(),
+        });
+        await session.startSession(credentials, values.password);
+      } catch (error) {
+        if (hasErrorCode(error, 'email_taken')) {
+          return { email: t('auth.emailTaken') };
+        }
+        if (hasErrorCode(error, 'invalid') && error.fields.email) {
+          return { email: t('validation.email') };
+        }
+        throw error;
+      }
+    },
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title={t('auth.createAccount')}
+      submitLabel={t('auth.createAccount')}
+      guardsEdits={false}
+    >
+      <FormSection title={t('auth.yourAccount')} icon="account-outline">
+        <FormText name="name" label={t('auth.name')} autoComplete="name" autoCapitalize="words" />
+        <FormEmail name="email" label={t('auth.email')} autoComplete="email" />
+        <FormPassword
+          name="password"
+          label={t('auth.password')}
+          hint={newPasswordHint}
+          autoComplete="new-password"
+          isLast
+        />
+      </FormSection>
+    </FormScreen>
+  );
+}

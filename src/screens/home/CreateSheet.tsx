@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function CreateSheet(_props: { onClose(): void }) {
+  return null;
+}

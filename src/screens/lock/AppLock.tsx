@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+
+// PLACEHOLDER
+export function AppLock({ children }: { startsLocked: boolean; children: ReactNode }) {
+  return children;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function ScheduleScreen() {
+  return null;
+}
