@@ -1,0 +1,4 @@
+import type { DemoPractice } from './index';
+
+// PLACEHOLDER
+export async function seedCompanion(_practice: DemoPractice): Promise<void> {}

@@ -1,0 +1,6 @@
+import type { DeviceLock } from '../../src/adapters/deviceLock';
+
+// PLACEHOLDER
+export function createFakeDeviceLock(): DeviceLock {
+  return {};
+}
