@@ -1,3 +1,35 @@
 import type * as en from '../en/settings';
 
-export const settings: typeof en.settings = {};
+export const settings: typeof en.settings = {
+  title: 'Ajustes',
+  language: 'Idioma',
+  saved: 'Ajustes salvos',
+  profile: 'Perfil',
+  consultations: 'Padrões de consulta',
+  consultationsCaption: '{{price}} · {{duration}} min',
+  region: 'Moeda e fuso horário',
+  pix: 'Pix',
+  pixMissing: 'Adicione uma chave para gerar QR codes',
+  pixIntroduction:
+    'Pagamentos pendentes em reais ganham um QR code para esta chave. O dinheiro vai direto para o seu banco.',
+  pixKeyHint: 'CPF, CNPJ, celular com +55, e-mail ou chave aleatória',
+  pixKeyInvalid: 'Esta chave Pix não é válida. Confira os dígitos.',
+  registerNumberHint: 'Aparece nos planos e recibos',
+  priceHint: 'Preenchido em novos agendamentos',
+  currencyHint: 'Os valores existentes não são convertidos',
+  timeZoneHint: 'Define a agenda e o “hoje”',
+  timeZoneUnsupported: 'Este celular não conhece esse fuso. Escolha uma cidade próxima.',
+  allSynced: 'Tudo sincronizado',
+  unsentCount_one: '{{count}} alteração ainda não enviada',
+  unsentCount_other: '{{count}} alterações ainda não enviadas',
+  fields: {
+    name: 'Nome',
+    registerNumber: 'Registro profissional',
+    defaultPrice: 'Valor padrão',
+    defaultDurationMin: 'Duração padrão',
+    currency: 'Moeda',
+    timeZone: 'Fuso horário',
+    pixKey: 'Chave Pix',
+    pixCity: 'Cidade',
+  },
+};
