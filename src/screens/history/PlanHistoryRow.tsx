@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { IconDisc } from '../../components/Disc';
+import { ListRow } from '../../components/ListRow';
+import { UnsentMark } from '../../components/sync/UnsentMark';
+import { useFormatter } from '../../context/FormatterContext';
+import type { Plan } from '../../types/records';
+import { PlanOutcome } from '../adherence/PlanOutcome';
+
+interface Props {
+  plan: Plan;
+  isActive: boolean;
+}
+
+export function PlanHistoryRow({ plan, isActive }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate, formatNumber } = useFormatter();
+  const { id: planId, patientId } = plan;
+  return (
+    <>
+      <ListRow
+        title={plan.name}
+        caption={t(isActive ? 'history.activePlanCaption' : 'history.planCaption', {
+          date: formatDate(plan.startDate),
+          version: plan.version,
+          kcal: formatNumber(plan.kcalTarget),
+        })}
+        leading={<IconDisc icon="silverware-fork-knife" tone={isActive ? 'success' : 'neutral'} />}
+        hasChevron
+        onPress={() => navigation.navigate('PlanVersion', { patientId, planId })}
+      >
+        <UnsentMark recordId={planId} />
+      </ListRow>
+      <PlanOutcome plan={plan} />
+    </>
+  );
+}
