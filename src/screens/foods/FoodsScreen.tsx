@@ -1,4 +1,38 @@
-// PLACEHOLDER
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SearchField } from '../../components/SearchField';
+import { OwnFoodList } from './OwnFoodList';
+
 export function FoodsScreen() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [query, setQuery] = useState('');
+
+  const actions = (
+    <>
+      <IconButton
+        icon="file-import-outline"
+        label={t('foods.import')}
+        onPress={() => navigation.navigate('FoodImport')}
+      />
+      <IconButton
+        icon="plus"
+        label={t('foods.new')}
+        onPress={() => navigation.navigate('FoodForm', {})}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('foods.title')} actions={actions} />}
+      toolbar={<SearchField label={t('foods.search')} value={query} onChange={setQuery} />}
+    >
+      <OwnFoodList query={query} />
+    </Screen>
+  );
 }

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { CardList } from '../../components/CardList';
+import { EmptyState } from '../../components/EmptyState';
+import { FoodRow } from '../../components/foods/FoodRow';
+import { NoSearchResults } from '../../components/SearchSheet';
+import { Skeleton } from '../../components/Skeleton';
+import { UnsentMark } from '../../components/sync/UnsentMark';
+import { searchFoods } from '../../domain/foods/search';
+import { useOwnFoods } from '../../hooks/useOwnFoods';
+import { useIsDownloading } from '../../hooks/useRecords';
+
+export function OwnFoodList({ query }: { query: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const foods = useOwnFoods();
+  const isDownloading = useIsDownloading();
+  const results = useMemo(() => searchFoods(foods ?? [], query), [foods, query]);
+
+  function renderEmptyState() {
+    if (!foods || isDownloading) {
+      return <Skeleton rowCount={6} />;
+    }
+    if (foods.length > 0) {
+      return <NoSearchResults />;
+    }
+    return (
+      <>
+        <EmptyState
+          title={t('foods.empty.title')}
+          message={t('foods.empty.message')}
+          action={{
+            label: t('foods.empty.action'),
+            icon: 'plus',
+            onPress: () => navigation.navigate('FoodForm', {}),
+          }}
+        />
+        <Button
+          variant="text"
+          icon="file-import-outline"
+          label={t('foods.empty.importAction')}
+          onPress={() => navigation.navigate('FoodImport')}
+        />
+      </>
+    );
+  }
+
+  return (
+    <CardList
+      items={results}
+      getKey={food => food.id}
+      emptyState={renderEmptyState()}
+      renderRow={food => (
+        <FoodRow food={food} onPress={() => navigation.navigate('FoodForm', { foodId: food.id })}>
+          <UnsentMark recordId={food.id} />
+        </FoodRow>
+      )}
+    />
+  );
+}
