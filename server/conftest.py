@@ -16,7 +16,7 @@ from tests.builders import sign_up
 @pytest.fixture(scope="session")
 def migrated_database(tmp_path_factory):
     path = tmp_path_factory.mktemp("template") / "alecrim.db"
-    config = Config(Path(__file__).parent.parent / "alembic.ini")
+    config = Config(Path(__file__).parent / "alembic.ini")
     config.set_main_option("sqlalchemy.url", f"sqlite:///{path}")
     command.upgrade(config, "head")
     return path
