@@ -1,6 +1,98 @@
-import type { Meal } from '../../types/records';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
+import type { FoodPortion, Meal } from '../../types/records';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Chip } from '../Chip';
+import { Notice } from '../Notice';
+import { MealHeading, MealTotalsHeading } from './MealHeading';
+import { usePlanFormatter } from './planFormatter';
 
-// PLACEHOLDER
-export function MealCard(_props: { meal: Meal; isNext?: boolean; showsTotals?: boolean }) {
-  return null;
+interface PortionLineProps {
+  portion: FoodPortion;
+  isSubstitution?: boolean;
 }
+
+function PortionLine({ portion, isSubstitution }: PortionLineProps) {
+  const { t } = useTranslation();
+  const { formatAmount } = usePlanFormatter();
+  const isStacked = useHasLargeText();
+  return (
+    <View accessible style={[!isStacked && styles.line, isSubstitution && styles.substitution]}>
+      <AppText
+        variant={isSubstitution ? 'caption' : 'body'}
+        color={isSubstitution ? 'secondaryText' : 'text'}
+        style={!isStacked && styles.name}
+      >
+        {isSubstitution
+          ? t('plans.substitutions.or', { name: portion.foodName })
+          : portion.foodName}
+      </AppText>
+      <AppText
+        variant="caption"
+        color="secondaryText"
+        align={isStacked ? undefined : 'right'}
+        style={!isStacked && styles.amount}
+      >
+        {formatAmount(portion)}
+      </AppText>
+    </View>
+  );
+}
+
+interface Props {
+  meal: Meal;
+  /** Marks the patient's next meal of the day. */
+  isNext?: boolean;
+  showsTotals?: boolean;
+}
+
+/** A read-only meal. The patient's app shows it too, so it reads nothing from the practice. */
+export function MealCard({ meal, isNext, showsTotals }: Props) {
+  const { t } = useTranslation();
+  const time = isNext ? (
+    <Chip tone="success" label={t('plans.meal.next', { time: meal.time })} />
+  ) : (
+    <AppText variant="caption" color="secondaryText">
+      {meal.time}
+    </AppText>
+  );
+  return (
+    <Card style={styles.card}>
+      {showsTotals ? (
+        <MealTotalsHeading meal={meal} />
+      ) : (
+        <MealHeading meal={meal} trailing={time} />
+      )}
+      {meal.items.map(item => (
+        <View key={item.id} style={styles.item}>
+          <PortionLine portion={item} />
+          {item.substitutions.map((substitution, index) => (
+            <PortionLine key={index} portion={substitution} isSubstitution />
+          ))}
+        </View>
+      ))}
+      {meal.items.length === 0 && !meal.instructions && (
+        <AppText variant="caption" color="secondaryText">
+          {t('plans.meal.empty')}
+        </AppText>
+      )}
+      {meal.instructions ? (
+        <Notice tone="neutral" icon="text-box-outline">
+          {meal.instructions}
+        </Notice>
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  item: { gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  substitution: { paddingLeft: spacing.card },
+  name: { flex: 1 },
+  amount: { maxWidth: '55%' },
+});

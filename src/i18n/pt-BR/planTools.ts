@@ -1,3 +1,53 @@
 import type * as en from '../en/planTools';
 
-export const planTools: typeof en.planTools = {};
+export const planTools: typeof en.planTools = {
+  fit: {
+    title: 'Ajustar à meta',
+    subtitle: 'Entre a metade e o dobro de cada quantidade destravada',
+    energy: 'Energia',
+    target: 'Meta {{amount}}',
+    change: '{{before}} → {{after}}',
+    changeCount_one: '{{count}} alteração',
+    changeCount_other: '{{count}} alterações',
+    reached: 'A até 2% da meta diária.',
+    unreachable: 'Não é possível atingir a meta.',
+    unreachableHint:
+      'É o mais perto que as quantidades permitem. Adicione, remova ou destrave alimentos.',
+    macrosMissed: 'Estes alimentos não atingem todas as metas de macros com essa energia.',
+    needsTarget: 'Defina a meta diária antes',
+    apply: 'Aplicar alterações',
+    applied: 'Quantidades ajustadas',
+    undo: 'Desfazer o ajuste à meta',
+  },
+  templates: {
+    start: 'Começar por um modelo',
+    title: 'Modelos',
+    emptyTitle: 'Nenhum modelo ainda',
+    emptyMessage: 'Em qualquer plano, abra Mais e escolha Salvar como modelo.',
+    save: 'Salvar como modelo',
+    name: 'Nome do modelo',
+    saveHint: 'Guarda refeições, metas e orientações. Deixe de fora o que for pessoal.',
+    submit: 'Salvar modelo',
+    saved: 'Modelo salvo',
+    delete: 'Excluir {{name}}',
+    deleteTitle: 'Excluir “{{name}}”?',
+    deleteMessage: 'Os planos feitos com este modelo continuam como estão.',
+    deleted: 'Modelo excluído',
+  },
+  copy: {
+    start: 'Copiar de outro paciente',
+    caption: 'Só refeições e alimentos, nunca orientações',
+    emptyTitle: 'Nenhum outro plano ainda',
+    emptyMessage: 'Os pacientes aparecem aqui quando têm um plano alimentar.',
+    replaceTitle: 'Substituir as refeições atuais?',
+    replaceMessage: 'As refeições do editor serão substituídas. As versões salvas não mudam.',
+    replace: 'Substituir',
+  },
+  pdf: {
+    share: 'Enviar PDF',
+    patient: 'Paciente',
+    energy: 'Energia diária',
+    carb: 'Carboidrato',
+    allergies: 'Alergias e restrições',
+  },
+};
