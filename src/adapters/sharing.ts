@@ -74,6 +74,7 @@ export function createNativeSharing(): Sharing {
       shareNewFile(`${fileStem}.pdf`, 'application/pdf', async path => {
         const { filePath } = await generatePDF({
           html: addFontFaces(document.markup),
+          baseURL: Platform.OS === 'android' ? 'file:///android_asset/' : undefined,
           ...A4_POINTS,
           padding: PAGE_MARGIN_POINTS,
           bgColor: '#ffffff',
