@@ -5,6 +5,8 @@ from pydantic import Field
 from alecrim.records.schemas import RecordMetadata
 from alecrim.schemas import ApiModel, Instant, LongText, RecordId, constrain_text
 
+MAXIMUM_TRANSCRIPT_LENGTH = 300_000
+
 ConsultationStatus = Literal["recording", "uploading", "transcribing", "ready", "failed"]
 FailureCause = Literal[
     "no_engine", "queue_unavailable", "unreadable_audio", "no_speech", "timeout", "engine_error"
@@ -18,7 +20,7 @@ class ConsultationValues(ApiModel):
     # None for a typed consultation, which has no recording.
     consented_at: Instant | None = None
     duration_sec: Annotated[int, Field(ge=0, le=5400)] = 0
-    transcript: Annotated[str, constrain_text(300_000)] = ""
+    transcript: Annotated[str, constrain_text(MAXIMUM_TRANSCRIPT_LENGTH)] = ""
     summary: LongText = ""
 
 

@@ -421,6 +421,41 @@ def upgrade() -> None:
             "uq_plans_active", ["patient_id"], unique=True, sqlite_where=sa.text("is_active")
         )
 
+    op.create_table(
+        "transcription_jobs",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("consultation_id", sa.String(), nullable=False),
+        sa.Column("language", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["consultation_id"],
+            ["consultations.id"],
+            name=op.f("fk_transcription_jobs_consultation_id_consultations"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_transcription_jobs")),
+        sa.UniqueConstraint("consultation_id", name=op.f("uq_transcription_jobs_consultation_id")),
+    )
+    op.create_table(
+        "transcription_steps",
+        sa.Column("job_id", sa.String(), nullable=False),
+        sa.Column("index", sa.Integer(), nullable=False),
+        sa.Column("kind", sa.String(), nullable=False),
+        sa.Column("chunk_path", sa.String(), nullable=True),
+        sa.Column("text", sa.String(), nullable=False),
+        sa.Column("is_done", sa.Boolean(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("started_at", sa.DateTime(), nullable=True),
+        sa.Column("lease_expires_at", sa.DateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["job_id"],
+            ["transcription_jobs.id"],
+            name=op.f("fk_transcription_steps_job_id_transcription_jobs"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("job_id", "index", name=op.f("pk_transcription_steps")),
+    )
+
     op.execute(
         sa.text("INSERT INTO database_state (epoch) VALUES (:epoch)").bindparams(epoch=str(uuid4()))
     )
