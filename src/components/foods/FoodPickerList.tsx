@@ -2,15 +2,18 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import type { LibraryFood } from '../../domain/foods/food';
+import { isReferenceFoodId, type LibraryFood } from '../../domain/foods/food';
 import { putRecentFirst, searchFoods } from '../../domain/foods/search';
+import { joinCaption } from '../../helpers/text';
 import { useOwnFoods } from '../../hooks/useOwnFoods';
+import { useReferenceCatalog } from '../../hooks/useReferenceCatalog';
 import type { Patient } from '../../types/records';
+import { AppText } from '../AppText';
 import { CardList } from '../CardList';
+import { EmptyState } from '../EmptyState';
 import { IconButton } from '../IconButton';
 import { AllergyNotice } from '../patients/AllergyNotice';
 import { SearchField } from '../SearchField';
-import { NoSearchResults } from '../SearchSheet';
 import { Skeleton } from '../Skeleton';
 import { AllergyFlag } from './AllergyFlag';
 import { FoodRow } from './FoodRow';
@@ -28,10 +31,33 @@ export function FoodPickerList(props: Props) {
   const { patient, query, recentIds, onChangeQuery, onPressFood, onPressNew } = props;
   const { t } = useTranslation();
   const ownFoods = useOwnFoods();
-  const results = useMemo(
-    () => ownFoods && recentIds && putRecentFirst(searchFoods(ownFoods, query), recentIds),
-    [ownFoods, query, recentIds],
+  const catalog = useReferenceCatalog();
+  const results = useMemo(() => {
+    if (!ownFoods || !catalog || !recentIds) {
+      return undefined;
+    }
+    const referenceMatches = searchFoods(catalog.foods, query, catalog.prefixIndex);
+    return putRecentFirst(searchFoods(ownFoods, query).concat(referenceMatches), recentIds);
+  }, [ownFoods, catalog, query, recentIds]);
+
+  const allergyHeader = (
+    <>
+      <AllergyNotice patient={patient} />
+      <AppText variant="small" color="secondaryText">
+        {t('foods.picker.allergyNote')}
+      </AppText>
+    </>
   );
+  const noResults = (
+    <EmptyState
+      icon="magnify"
+      tone="neutral"
+      title={t('common.noResults')}
+      message={t('foods.picker.noResultsMessage')}
+      action={{ label: t('foods.picker.create'), icon: 'plus', onPress: onPressNew }}
+    />
+  );
+
   return (
     <>
       <View style={styles.toolbar}>
@@ -41,12 +67,21 @@ export function FoodPickerList(props: Props) {
         <IconButton icon="plus" label={t('foods.new')} onPress={onPressNew} />
       </View>
       <CardList
+        // A new query starts at the top, where its best match is.
+        key={query}
         items={results ?? []}
         getKey={food => food.id}
-        header={patient.allergies ? <AllergyNotice patient={patient} /> : null}
-        emptyState={results ? <NoSearchResults /> : <Skeleton rowCount={6} />}
+        header={patient.allergies ? allergyHeader : null}
+        emptyState={results ? noResults : <Skeleton rowCount={6} />}
         renderRow={food => (
-          <FoodRow food={food} onPress={() => onPressFood(food)}>
+          <FoodRow
+            food={food}
+            source={joinCaption(
+              isReferenceFoodId(food.id) && t('foods.reference.source'),
+              recentIds?.includes(food.id) && t('foods.picker.recent'),
+            )}
+            onPress={() => onPressFood(food)}
+          >
             <AllergyFlag foodName={food.name} allergies={patient.allergies} />
           </FoodRow>
         )}

@@ -12,7 +12,9 @@ export const REFERENCE_ID_PREFIX = 'usda:';
 const KILOJOULES_PER_KCAL = 4.184;
 /** Fibre, alcohol and food-specific factors move the energy this far from the 4-4-9 estimate. */
 const ENERGY_TOLERANCE = 0.25;
-const DEFAULT_GRAMS = 100;
+/** Without a measure, a portion is 100 g, or 30 g of a food as dense as nuts or oil. */
+const DEFAULT_GRAMS = { regular: 100, dense: 30 };
+const DENSE_KCAL_100 = 560;
 /** A measure above either limit, such as a whole cake, is not one person's portion. */
 const MAXIMUM_PORTION = { grams: 400, kcal: 320 };
 
@@ -31,7 +33,7 @@ export function detectKilojoules(nutrients: NutrientsPer100): number | null {
   return agreesWithMacros ? roundHalfUp(convertedKcal) : null;
 }
 
-/** One unit of the first measure that is a plausible portion, or 100 g. */
+/** One unit of the first measure that is a plausible portion, or a default weight. */
 export function createDefaultPortion(food: LibraryFood): FoodPortion {
   const { id, name, kcal100, protein100, carb100, fat100, measures } = food;
   const measure = measures.find(
@@ -47,7 +49,7 @@ export function createDefaultPortion(food: LibraryFood): FoodPortion {
     protein100,
     carb100,
     fat100,
-    grams: measure?.grams ?? DEFAULT_GRAMS,
+    grams: measure?.grams ?? DEFAULT_GRAMS[kcal100 >= DENSE_KCAL_100 ? 'dense' : 'regular'],
     measure: measure ?? null,
   };
 }

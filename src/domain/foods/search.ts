@@ -1,5 +1,4 @@
-/** Ranked search by word prefix. It scans precomputed keys, so there is no index to build. */
-import { compareText } from '../../helpers/text';
+/** Ranked search by word prefix. Keys and index are prepared ahead, never while typing. */
 import type { LibraryFood } from './food';
 import { listPortugueseCompletions, translateToEnglish } from './glossary';
 import { stemWord, tokenizeText, toStemmedPhrase } from './words';
@@ -11,14 +10,18 @@ export interface SearchableFood extends LibraryFood {
   baseCost: number;
 }
 
-/** One spelling of a query word, as the substrings of a search key that it can match. */
-interface Pattern {
-  prefix: string;
-  word: string;
-  segment: string;
+/** The ascending indexes of the foods that have a word starting with each three letters. */
+export type PrefixIndex = Partial<Record<string, number[]>>;
+
+/** A query word and its translations, as the substrings of a search key that match it. */
+interface Term {
+  prefixes: string[];
+  words: string[];
+  segments: string[];
 }
 
 const MATCH_COSTS = { segment: 0, word: 3, prefix: 12, outsideFirstSegment: 8 };
+const INDEXED_PREFIX_LENGTH = 3;
 const CONNECTIVES = new Set(['and', 'of', 'with', 'com', 'da', 'de', 'do', 'e', 'em']);
 /** A shorter prefix would complete to too many unrelated Portuguese words. */
 const MINIMUM_COMPLETION_LENGTH = 4;
@@ -33,71 +36,104 @@ export function toSearchableFood(food: LibraryFood): SearchableFood {
   return { ...food, searchKey: createSearchKey(food.name), baseCost };
 }
 
-function createPatterns(word: string): Pattern[] {
+export function buildPrefixIndex(searchKeys: readonly string[]): PrefixIndex {
+  const prefixIndex: PrefixIndex = {};
+  searchKeys.forEach((searchKey, foodIndex) => {
+    const words = searchKey.split(' ').filter(word => word.length >= INDEXED_PREFIX_LENGTH);
+    for (const prefix of new Set(words.map(word => word.slice(0, INDEXED_PREFIX_LENGTH)))) {
+      (prefixIndex[prefix] ??= []).push(foodIndex);
+    }
+  });
+  return prefixIndex;
+}
+
+function createTerm(word: string): Term {
   const stem = stemWord(word);
   const portugueseStems =
     stem.length >= MINIMUM_COMPLETION_LENGTH ? listPortugueseCompletions(stem) : [stem];
-  const toPattern = (text: string, prefix: string) => ({
-    prefix,
-    word: ` ${text} `,
-    segment: `, ${text} ,`,
-  });
-  const spellings = word.startsWith(stem) ? [stem] : [stem, word];
-  return [
-    ...spellings.map(text => toPattern(text, ` ${text}`)),
-    // A translation is a complete word: `cha` finds tea and not teaspoon.
-    ...portugueseStems.flatMap(translateToEnglish).map(text => toPattern(text, ` ${text} `)),
-  ];
+  const translations = portugueseStems.flatMap(translateToEnglish).map(text => ` ${text} `);
+  const words = [` ${stem} `, ...translations];
+  const spellings = word.startsWith(stem) ? [` ${stem}`] : [` ${stem}`, ` ${word}`];
+  return {
+    // A translation matches whole words only: `cha` finds tea and not teaspoon.
+    prefixes: [...spellings, ...translations],
+    words,
+    segments: words.map(text => `,${text},`),
+  };
 }
 
-function parseQuery(query: string): Pattern[][] {
+/** The search's inner loop; `some` would allocate a closure for every food. */
+function includesAny(text: string, substrings: readonly string[]): boolean {
+  for (let index = 0; index < substrings.length; index += 1) {
+    if (text.includes(substrings[index] as string)) {
+      return true;
+    }
+  }
+  return false;
+}
+
+function parseQuery(query: string): Term[] {
   const words = tokenizeText(query);
   const significantWords = words.filter(word => !CONNECTIVES.has(word));
-  return (significantWords.length > 0 ? significantWords : words).map(createPatterns);
+  return (significantWords.length > 0 ? significantWords : words).map(createTerm);
 }
 
-/** Infinity unless `searchKey` matches every term. */
-function calculateMatchCost(searchKey: string, terms: Pattern[][]): number {
-  let totalCost = 0;
-  let firstMatchIndex = Infinity;
-  for (const patterns of terms) {
-    let termCost = Infinity;
-    for (const { prefix, word, segment } of patterns) {
-      const index = searchKey.indexOf(prefix);
-      if (index >= 0) {
-        const kind = searchKey.includes(segment)
-          ? 'segment'
-          : searchKey.includes(word)
-            ? 'word'
-            : 'prefix';
-        termCost = Math.min(termCost, MATCH_COSTS[kind]);
-        firstMatchIndex = Math.min(firstMatchIndex, index);
-      }
-    }
-    if (termCost === Infinity) {
-      return Infinity;
-    }
-    totalCost += termCost;
+/** The ascending indexes of the foods that can match `term`; null if it is too short to look up. */
+function lookUpTerm(prefixIndex: PrefixIndex, term: Term): number[] | null {
+  const keys = new Set(term.prefixes.map(text => text.trim().slice(0, INDEXED_PREFIX_LENGTH)));
+  if ([...keys].some(key => key.length < INDEXED_PREFIX_LENGTH)) {
+    return null;
   }
-  const isInFirstSegment = firstMatchIndex < searchKey.indexOf(',', 1);
-  return totalCost + (isInFirstSegment ? 0 : MATCH_COSTS.outsideFirstSegment);
+  const indexes = [...keys].flatMap(key => prefixIndex[key] ?? []);
+  return keys.size === 1 ? indexes : [...new Set(indexes)].sort((left, right) => left - right);
 }
 
-/** The foods that match every word of `query`, best first; all of `foods` for an empty query. */
+function selectCandidates(foods: readonly SearchableFood[], terms: Term[], index: PrefixIndex) {
+  const [fewestIndexes] = terms
+    .map(term => lookUpTerm(index, term))
+    .filter(indexes => indexes !== null)
+    .sort((left, right) => left.length - right.length);
+  return fewestIndexes?.map(foodIndex => foods[foodIndex] as SearchableFood) ?? foods;
+}
+
+function filterByTerm(foods: readonly SearchableFood[], term: Term): readonly SearchableFood[] {
+  return foods.filter(food => includesAny(food.searchKey, term.prefixes));
+}
+
+function calculateTermCost(searchKey: string, term: Term): number {
+  if (!includesAny(searchKey, term.words)) {
+    return MATCH_COSTS.prefix;
+  }
+  return includesAny(searchKey, term.segments) ? MATCH_COSTS.segment : MATCH_COSTS.word;
+}
+
+function calculateMatchCost(searchKey: string, terms: Term[]): number {
+  const firstSegment = searchKey.slice(0, searchKey.indexOf(',', 1));
+  const isInFirstSegment = terms.some(term => includesAny(firstSegment, term.prefixes));
+  return terms.reduce(
+    (cost, term) => cost + calculateTermCost(searchKey, term),
+    isInFirstSegment ? 0 : MATCH_COSTS.outsideFirstSegment,
+  );
+}
+
+/** The foods that match every word of `query`, best first. Ties keep the order of `foods`. */
 export function searchFoods(
   foods: readonly SearchableFood[],
   query: string,
+  prefixIndex?: PrefixIndex,
 ): readonly SearchableFood[] {
   const terms = parseQuery(query);
-  const [firstTerm] = terms;
-  if (!firstTerm) {
+  if (terms.length === 0) {
     return foods;
   }
-  return foods
-    .map(food => ({ food, cost: food.baseCost + calculateMatchCost(food.searchKey, terms) }))
-    .filter(({ cost }) => cost !== Infinity)
-    .sort((left, right) => left.cost - right.cost || compareText(left.food.name, right.food.name))
-    .map(({ food }) => food);
+  const candidates = prefixIndex ? selectCandidates(foods, terms, prefixIndex) : foods;
+  // Costs are small integers, so a bucket sort ranks the matches in one pass.
+  const foodsByCost: SearchableFood[][] = [];
+  for (const food of terms.reduce(filterByTerm, candidates)) {
+    const cost = food.baseCost + calculateMatchCost(food.searchKey, terms);
+    (foodsByCost[cost] ??= []).push(food);
+  }
+  return foodsByCost.flat();
 }
 
 /** Moves the foods of `recentIds` to the front, in that order. */

@@ -46,7 +46,8 @@ export const foods = {
   reference: {
     source: 'USDA',
     credit: '{{total}} foods from the USDA National Nutrient Database, Release 28.',
-    detailSubtitle: 'USDA SR28, no. {{number}} · per 100 g',
+    detailTitle: 'Reference food',
+    detailSubtitle: 'USDA SR28, no. {{number}}',
     copy: 'Copy to my foods',
     copied: 'Copied to My foods',
   },

@@ -49,7 +49,8 @@ export const foods: typeof en.foods = {
     source: 'USDA',
     credit:
       '{{total}} alimentos da tabela do USDA (SR28). Os nomes estão em inglês, mas a busca entende palavras comuns em português.',
-    detailSubtitle: 'USDA SR28, nº {{number}} · por 100 g',
+    detailTitle: 'Alimento de referência',
+    detailSubtitle: 'USDA SR28, nº {{number}}',
     copy: 'Copiar para meus alimentos',
     copied: 'Copiado para Meus alimentos',
   },

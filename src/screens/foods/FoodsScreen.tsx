@@ -5,12 +5,17 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { OwnFoodList } from './OwnFoodList';
+import { ReferenceFoodList } from './ReferenceFoodList';
+
+const SEGMENTS = ['own', 'reference'] as const;
 
 export function FoodsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
+  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('own');
 
   const actions = (
     <>
@@ -30,9 +35,18 @@ export function FoodsScreen() {
   return (
     <Screen
       header={<ScreenHeader title={t('foods.title')} actions={actions} />}
-      toolbar={<SearchField label={t('foods.search')} value={query} onChange={setQuery} />}
+      toolbar={
+        <>
+          <SearchField label={t('foods.search')} value={query} onChange={setQuery} />
+          <SegmentedControl
+            options={SEGMENTS.map(value => ({ value, label: t(`foods.segments.${value}`) }))}
+            value={segment}
+            onChange={setSegment}
+          />
+        </>
+      }
     >
-      <OwnFoodList query={query} />
+      {segment === 'own' ? <OwnFoodList query={query} /> : <ReferenceFoodList query={query} />}
     </Screen>
   );
 }

@@ -49,6 +49,7 @@ export function OwnFoodList({ query }: { query: string }) {
 
   return (
     <CardList
+      key={query}
       items={results}
       getKey={food => food.id}
       emptyState={renderEmptyState()}

@@ -1,0 +1,32 @@
+import { useEffect, useState } from 'react';
+import {
+  decodeReferenceCatalog,
+  type ReferenceCatalog,
+  type ReferenceFoodAsset,
+} from '../domain/foods/referenceFoods';
+
+let loadedCatalog: ReferenceCatalog | undefined;
+
+async function loadCatalog(): Promise<ReferenceCatalog> {
+  const asset: { default: unknown } = await import('../../assets/foods/usdaSr28.json');
+  loadedCatalog ??= decodeReferenceCatalog(asset.default as ReferenceFoodAsset);
+  return loadedCatalog;
+}
+
+/** The USDA foods, undefined until loaded. They ship in the app and are decoded on first use. */
+export function useReferenceCatalog(isNeeded = true): ReferenceCatalog | undefined {
+  const [catalog, setCatalog] = useState(loadedCatalog);
+  const [loadError, setLoadError] = useState<unknown>();
+
+  useEffect(() => {
+    if (isNeeded && !catalog) {
+      loadCatalog().then(setCatalog, setLoadError);
+    }
+  }, [isNeeded, catalog]);
+
+  if (loadError) {
+    // The error boundary shows it with a Retry button.
+    throw loadError;
+  }
+  return catalog;
+}
