@@ -77,6 +77,8 @@ def take_snapshot(settings: Settings, copy_path: Path, files: ExitStack) -> dict
                     audio_path = settings.audio_directory / path
                     audio_files[path] = files.enter_context(audio_path.open("rb"))
         reader.backup(copy)
+        # Drops the fragments of deleted rows that await the server's next compaction.
+        copy.execute("VACUUM")
     return audio_files
 
 

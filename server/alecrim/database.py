@@ -8,6 +8,7 @@ from contextlib import contextmanager
 from sqlalchemy import Connection, create_engine, event
 from sqlalchemy.orm import Session
 
+from alecrim.compaction import Compactor
 from alecrim.settings import Settings
 
 BUSY_TIMEOUT_MILLISECONDS = 8000
@@ -38,6 +39,15 @@ def notify_after_commit(session: Session, user_id: str) -> None:
     session.info["notified_user_ids"].add(user_id)
 
 
+class WriteSession(Session):
+    has_deleted_rows = False
+
+
+@event.listens_for(WriteSession, "persistent_to_deleted")
+def record_deletion(session: WriteSession, _row: object) -> None:
+    session.has_deleted_rows = True
+
+
 class Database:
     """Opens transactions. A route holds one in a `with` block, so it commits before the response.
 
@@ -56,6 +66,7 @@ class Database:
         self._publish_change = publish_change
         # Threads queue on this lock instead of polling in SQLite's busy handler.
         self._write_lock = threading.Lock()
+        self.compactor = Compactor(self.engine.url.database or "", self._write_lock)
 
     @contextmanager
     def begin_read(self) -> Iterator[Session]:
@@ -64,7 +75,7 @@ class Database:
 
     @contextmanager
     def begin_write(self) -> Iterator[Session]:
-        session = Session(self._write_engine, expire_on_commit=False)
+        session = WriteSession(self._write_engine, expire_on_commit=False)
         session.info.update(settings=self._settings, commit_callbacks=[], notified_user_ids=set())
         with self._write_lock, session, session.begin():
             yield session
@@ -72,3 +83,5 @@ class Database:
             callback()
         for user_id in session.info["notified_user_ids"]:
             self._publish_change(user_id)
+        if session.has_deleted_rows:
+            self.compactor.erase_deleted_text()

@@ -1,12 +1,14 @@
 """The error hierarchy and its translation to `{code, message, fields?}` responses."""
 
+import json
 from http import HTTPStatus
 
-from fastapi import FastAPI, Request
+from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
-from fastapi.responses import JSONResponse
 from pydantic import BaseModel
 from starlette.exceptions import HTTPException
+
+MAXIMUM_REPORTED_FIELDS = 50
 
 
 class ErrorBody(BaseModel):
@@ -71,31 +73,27 @@ class UnavailableError(ApiError):
     code = "unavailable"
 
 
-def create_error_response(status_code: int, body: ErrorBody) -> JSONResponse:
-    return JSONResponse(body.model_dump(exclude_none=True), status_code)
+def create_error_response(status_code: int, body: ErrorBody) -> Response:
+    # ASCII output: a message can quote a lone surrogate from the request, which UTF-8 cannot hold.
+    content = json.dumps(body.model_dump(exclude_none=True), ensure_ascii=True)
+    return Response(content, status_code, media_type="application/json")
 
 
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
-    async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+    async def handle_api_error(_request: Request, error: ApiError) -> Response:
         return create_error_response(error.status_code, error.body)
 
     @app.exception_handler(RequestValidationError)
-    async def handle_validation_error(
-        _request: Request, error: RequestValidationError
-    ) -> JSONResponse:
+    async def handle_validation_error(_request: Request, error: RequestValidationError) -> Response:
         fields = {
             ".".join(map(str, detail["loc"][1:] or detail["loc"])): detail["msg"]
-            for detail in error.errors()
+            for detail in error.errors()[:MAXIMUM_REPORTED_FIELDS]
         }
         body = ErrorBody(code="invalid", message="Request validation failed", fields=fields)
         return create_error_response(422, body)
 
     @app.exception_handler(HTTPException)
-    async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
+    async def handle_http_error(_request: Request, error: HTTPException) -> Response:
         body = ErrorBody(code=HTTPStatus(error.status_code).name.lower(), message=error.detail)
         return create_error_response(error.status_code, body)
-
-    @app.exception_handler(Exception)
-    async def handle_server_fault(_request: Request, _error: Exception) -> JSONResponse:
-        return create_error_response(500, ApiError("Internal server error").body)
