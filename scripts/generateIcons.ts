@@ -8,8 +8,8 @@ import { colors } from '../src/constants/theme';
 const IOS_ASSETS = 'ios/Alecrim/Images.xcassets';
 // Android's adaptive icon is 108 units wide, and shows at least the middle 66.
 const SPRIGS = [
-  { x: 50, y: 81, rotation: 15, scale: 0.54, color: colors.summaryText },
-  { x: 47, y: 81, rotation: -24, scale: 0.36, color: colors.primaryOutline },
+  { x: 55, y: 80, rotation: 15, scale: 0.54, color: colors.summaryText },
+  { x: 50, y: 80, rotation: -33, scale: 0.36, color: colors.primaryOutline },
 ];
 
 function drawSvg(background: string): string {
