@@ -131,6 +131,7 @@ export function buildAppointment(overrides: Partial<Appointment> = {}): Appointm
     type: 'return',
     price: 200,
     status: 'scheduled',
+    attendanceCount: 0,
     ...overrides,
   };
 }
@@ -144,6 +145,7 @@ export function buildPayment(overrides: Partial<Payment> = {}): Payment {
     dueDate: '2027-01-11',
     paidDate: null,
     method: null,
+    status: 'pending',
     ...overrides,
   };
 }

@@ -2,7 +2,7 @@ from datetime import datetime
 from decimal import Decimal
 
 from sqlalchemy import Index
-from sqlalchemy.orm import Mapped
+from sqlalchemy.orm import Mapped, mapped_column
 
 from alecrim.records.models import PatientRecordModel
 
@@ -16,3 +16,5 @@ class AppointmentModel(PatientRecordModel):
     type: Mapped[str]
     price: Mapped[Decimal]
     status: Mapped[str]
+    # How often the status became "attended". It is part of the automatic payment's id.
+    attendance_count: Mapped[int] = mapped_column(default=0)

@@ -18,4 +18,4 @@ class AppointmentValues(ApiModel):
 
 
 class Appointment(AppointmentValues, RecordMetadata):
-    pass
+    attendance_count: int
