@@ -1,3 +1,78 @@
 import type * as en from '../en/schedule';
 
-export const schedule: typeof en.schedule = {};
+export const schedule: typeof en.schedule = {
+  fields: {
+    patientId: 'Paciente',
+    start: 'Início',
+    durationMin: 'Duração',
+    type: 'Tipo',
+    price: 'Preço',
+    status: 'Situação',
+  },
+  type: { first: '1ª consulta', return: 'Retorno', online: 'Online' },
+  status: {
+    scheduled: 'Agendada',
+    attended: 'Realizada',
+    noShow: 'Faltou',
+    cancelled: 'Cancelada',
+  },
+  view: { day: 'Dia', week: 'Semana' },
+  goToDate: 'Ir para a data',
+  selected: 'Selecionado',
+  appointmentCount_one: '{{count}} consulta',
+  appointmentCount_other: '{{count}} consultas',
+  bookSlot: 'Agendar {{day}}, {{time}}',
+  emptyHint: 'Livre. Toque em um horário.',
+  slotTaken: 'Horário ocupado',
+  lostSlot: '— outro aparelho agendou primeiro. O restante do que você preencheu foi mantido.',
+  chooseAnotherTime: 'Escolha outro horário',
+  actions: {
+    startConsultation: 'Iniciar consulta',
+    markAttended: 'Marcar como realizada',
+    markNoShow: 'Registrar falta',
+    cancel: 'Cancelar consulta',
+    edit: 'Editar ou remarcar',
+    sendReminder: 'Enviar lembrete',
+    openPatient: 'Abrir paciente',
+    openPayment: 'Abrir pagamento',
+    undoAttended: 'Desfazer presença',
+    reinstate: 'Reativar',
+    bookSameTime: 'Agendar outra pessoa neste horário',
+  },
+  statusChanged: {
+    scheduled: 'Consulta agendada novamente',
+    attended: 'Consulta realizada',
+    noShow: 'Falta registrada',
+    cancelled: 'Consulta cancelada',
+  },
+  unpaidPayment: {
+    title: 'Excluir também o pagamento?',
+    message: 'Esta consulta tem um pagamento em aberto de {{amount}}.',
+    keep: 'Manter pagamento',
+  },
+  reminder: {
+    inPerson:
+      'Olá, {{patient}}! Lembrete da sua consulta com {{nutritionist}}: {{date}}, às {{time}}. Pode confirmar?',
+    online:
+      'Olá, {{patient}}! Lembrete da sua consulta online com {{nutritionist}}: {{date}}, às {{time}}. Pode confirmar?',
+  },
+  next: { title: 'Próxima consulta', none: 'Nenhuma consulta marcada', book: 'Agendar consulta' },
+  form: {
+    newTitle: 'Novo agendamento',
+    editTitle: 'Editar agendamento',
+    booking: 'Quem e quando',
+    details: 'Detalhes',
+    date: 'Data',
+    statusHint: 'Marcar como realizada cria um pagamento pendente.',
+    conflict: '{{name}} tem consulta no horário {{time}}.',
+    useFreeTime: 'Próximo livre: {{time}}',
+    save: 'Salvar agendamento',
+    saved: 'Agendamento salvo: {{start}}',
+  },
+  delete: {
+    action: 'Excluir agendamento',
+    title: 'Excluir este agendamento?',
+    message: 'Ele sai da agenda de vez. O pagamento e o registro da consulta são mantidos.',
+    done: 'Agendamento excluído',
+  },
+};

@@ -1,34 +1,88 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { GreetingHeader } from '../../components/ScreenHeader';
-import { useProfile } from '../../hooks/useRecords';
+import { Skeleton } from '../../components/Skeleton';
+import { useFormatter } from '../../context/FormatterContext';
+import { findNextAppointment } from '../../domain/appointments';
+import { listDayAppointments } from '../../domain/dayLayout';
+import { addDays } from '../../helpers/calendar';
+import { useAppointments } from '../../hooks/useAppointments';
+import { useCurrentMinute } from '../../hooks/useCurrentMinute';
+import { useIsDownloading, usePracticeRecords, useProfile } from '../../hooks/useRecords';
+import type { Appointment } from '../../types/records';
 import { BelowTargetSection } from '../adherence/BelowTargetSection';
 import { PaymentsDueSection } from '../finance/PaymentsDueSection';
+import { AppointmentSheet } from '../schedule/AppointmentSheet';
+import { FirstSteps } from './FirstSteps';
+import { NextAppointmentCard, NoAppointmentCard } from './NextAppointmentCard';
+import { TodaySection } from './TodaySection';
 
-// PLACEHOLDER
+/** How far ahead Home looks for the next appointment, which bounds what a launch loads. */
+const LOOKAHEAD_DAY_COUNT = 30;
+
+function HomeContent({ onPressAppointment }: { onPressAppointment(opened: Appointment): void }) {
+  const { today, timeZone } = useFormatter();
+  const now = useCurrentMinute();
+  const isDownloading = useIsDownloading();
+  const patients = usePracticeRecords('patients');
+  const appointments = useAppointments(today, addDays(today, LOOKAHEAD_DAY_COUNT));
+  if (!patients || !appointments || isDownloading) {
+    return <Skeleton rowCount={6} />;
+  }
+  if (patients.length === 0) {
+    return <FirstSteps />;
+  }
+  const next = findNextAppointment(appointments, now);
+  return (
+    <>
+      {next ? (
+        <NextAppointmentCard appointment={next} onPress={() => onPressAppointment(next)} />
+      ) : (
+        <NoAppointmentCard dayCount={LOOKAHEAD_DAY_COUNT} />
+      )}
+      <TodaySection
+        appointments={listDayAppointments(appointments, today, timeZone)}
+        onPressAppointment={onPressAppointment}
+      />
+      <PaymentsDueSection />
+      <BelowTargetSection />
+    </>
+  );
+}
+
 export function HomeScreen() {
+  const { t } = useTranslation();
   const navigation = useNavigation();
+  const { name } = useProfile();
+  const [openedAppointment, setOpenedAppointment] = useState<Appointment | null>(null);
   const actions = (
     <>
       <IconButton
         icon="food-apple-outline"
-        label="Foods"
+        label={t('home.foods')}
         onPress={() => navigation.navigate('Foods')}
       />
       <IconButton
         icon="cog-outline"
-        label="Settings"
+        label={t('home.settings')}
         onPress={() => navigation.navigate('Settings')}
       />
     </>
   );
   return (
-    <Screen header={<GreetingHeader title={useProfile().name} actions={actions} />}>
+    <Screen header={<GreetingHeader title={name} actions={actions} />}>
       <ScrollContent>
-        <PaymentsDueSection />
-        <BelowTargetSection />
+        <HomeContent onPressAppointment={setOpenedAppointment} />
       </ScrollContent>
+      {openedAppointment && (
+        <AppointmentSheet
+          appointment={openedAppointment}
+          onClose={() => setOpenedAppointment(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { useFormatter } from '../../context/FormatterContext';
+import type { PaymentTotals } from '../../domain/payments';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { AppText } from '../AppText';
+import { MeterBar } from '../MeterBar';
+
+/** Received and outstanding, for a `SummaryCard`. `totals` is undefined while loading. */
+export function TotalsSummary({ totals }: { totals: PaymentTotals | undefined }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const hasLargeText = useHasLargeText();
+  const { received = 0, outstanding = 0 } = totals ?? {};
+  const formatTotal = (amount: number) => (totals ? formatMoney(amount) : '—');
+  return (
+    <View style={styles.summary}>
+      <View style={styles.figures}>
+        <View accessible>
+          <AppText variant="caption" color="summarySecondaryText">
+            {t('finance.received')}
+          </AppText>
+          <AppText variant={hasLargeText ? 'title' : 'figure'} color="figure">
+            {formatTotal(received)}
+          </AppText>
+        </View>
+        <View accessible style={styles.outstanding}>
+          <AppText variant="caption" color="summarySecondaryText">
+            {t('finance.outstanding')}
+          </AppText>
+          <AppText variant="bodyStrong" color="summaryText">
+            {formatTotal(outstanding)}
+          </AppText>
+        </View>
+      </View>
+      <MeterBar fraction={received > 0 ? received / (received + outstanding) : 0} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.xs },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  outstanding: { paddingBottom: 3 },
+});

@@ -1,0 +1,97 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing, tones } from '../../constants/theme';
+import { useFormatter } from '../../context/FormatterContext';
+import type { DayBlock } from '../../domain/dayLayout';
+import { getFirstName, getInitials, joinCaption } from '../../helpers/text';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useRecordSyncState } from '../../hooks/useQueue';
+import { useRecord } from '../../hooks/useRecords';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
+import { STATUS_APPEARANCES, useAppointmentTexts } from './appointmentAppearance';
+
+const SYNC_ICONS = { waiting: 'cloud-upload-outline', failed: 'alert-circle-outline' } as const;
+/** The longest first name that fits a column of the week view. */
+const COMPACT_NAME_LENGTH = 5;
+
+interface Props {
+  block: DayBlock;
+  minuteHeight: number;
+  /** For a column of the week view. */
+  isCompact: boolean;
+  onPress(): void;
+}
+
+export function AppointmentBlock({ block, minuteHeight, isCompact, onPress }: Props) {
+  const { appointment, startMinute, endMinute, columnIndex, columnCount } = block;
+  const { status, type } = appointment;
+  const { t } = useTranslation();
+  const { formatDayAndTime } = useFormatter();
+  const { formatCaption } = useAppointmentTexts();
+  const hasLargeText = useHasLargeText();
+  const name = useRecord('patients', appointment.patientId)?.name ?? '';
+  const syncState = useRecordSyncState(appointment.id);
+
+  const appearance = STATUS_APPEARANCES[status];
+  const { text: color, tint } = tones[syncState === 'failed' ? 'danger' : appearance.tone];
+  const statusIcon =
+    status === 'scheduled' && type === 'online' ? 'video-outline' : appearance.icon;
+  const icon = syncState === 'synced' ? statusIcon : SYNC_ICONS[syncState];
+  const syncText = syncState !== 'synced' && t(`sync.mark.${syncState}`);
+  const statusText = t(`schedule.status.${status}`);
+  const nameStyle = [{ color }, status === 'cancelled' && styles.cancelled];
+  const firstName = getFirstName(name);
+  const isNameShort = firstName.length <= COMPACT_NAME_LENGTH && columnCount === 1 && !hasLargeText;
+
+  return (
+    <View
+      style={[
+        styles.frame,
+        {
+          top: startMinute * minuteHeight,
+          height: (endMinute - startMinute) * minuteHeight,
+          left: `${(columnIndex / columnCount) * 100}%`,
+          width: `${100 / columnCount}%`,
+        },
+      ]}
+    >
+      <Touchable
+        aria-label={joinCaption(name, formatDayAndTime(appointment.start), statusText, syncText)}
+        onPress={() => onPress()}
+        style={[styles.block, isCompact ? styles.compact : styles.wide, { backgroundColor: tint }]}
+      >
+        {isCompact ? (
+          <AppText variant="smallLabel" numberOfLines={1} style={nameStyle}>
+            {isNameShort ? firstName : getInitials(name)}
+          </AppText>
+        ) : (
+          <View style={styles.texts}>
+            <AppText variant="bodyStrong" numberOfLines={1} style={nameStyle}>
+              {name}
+            </AppText>
+            <AppText variant="small" numberOfLines={1} style={{ color }}>
+              {joinCaption(formatCaption(appointment), syncText)}
+            </AppText>
+          </View>
+        )}
+        <Icon name={icon} size={isCompact ? 13 : 20} color={color} />
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { position: 'absolute', padding: 1 },
+  block: { flex: 1, alignItems: 'center', overflow: 'hidden' },
+  wide: {
+    paddingHorizontal: spacing.card,
+    flexDirection: 'row',
+    gap: spacing.xs,
+    borderRadius: radii.input,
+  },
+  compact: { justifyContent: 'center', borderRadius: 8 },
+  texts: { flex: 1 },
+  cancelled: { textDecorationLine: 'line-through' },
+});

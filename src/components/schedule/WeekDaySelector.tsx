@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii } from '../../constants/theme';
+import { useFormatter } from '../../context/FormatterContext';
+import { isBlocking } from '../../domain/appointments';
+import { joinCaption } from '../../helpers/text';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
+import type { CalendarDate } from '../../types/records';
+import { AppText } from '../AppText';
+import { Touchable } from '../Touchable';
+import type { ScheduleDay } from './DayColumn';
+import { SwipeArea, type SwipeDirection } from './SwipeArea';
+import { HOUR_LABEL_WIDTH } from './TimeGrid';
+
+interface Props {
+  days: ScheduleDay[];
+  /** Null in the week view, where the days head the grid's columns. */
+  selectedDate: CalendarDate | null;
+  onSelect(date: CalendarDate): void;
+  onSwipe(direction: SwipeDirection): void;
+}
+
+export function WeekDaySelector({ days, selectedDate, onSelect, onSwipe }: Props) {
+  const { t } = useTranslation();
+  const { today, formatDate, formatDay } = useFormatter();
+  const hasLargeText = useHasLargeText();
+  return (
+    <SwipeArea onSwipe={onSwipe} style={selectedDate ? styles.selector : styles.columnHeads}>
+      {days.map(({ date, blocks }) => {
+        const isSelected = date === selectedDate;
+        const count = blocks.filter(block => isBlocking(block.appointment)).length;
+        const weekday = formatDate(date, 'weekdayOnly');
+        return (
+          <Touchable
+            key={date}
+            aria-label={joinCaption(
+              formatDay(date),
+              count > 0 && t('schedule.appointmentCount', { count }),
+              isSelected && t('schedule.selected'),
+            )}
+            onPress={() => onSelect(date)}
+            style={styles.cell}
+          >
+            <View
+              style={[styles.day, date === today && styles.today, isSelected && styles.selected]}
+            >
+              <AppText variant="small" color={isSelected ? 'onPrimary' : 'secondaryText'}>
+                {hasLargeText ? weekday.charAt(0) : weekday}
+              </AppText>
+              <AppText variant="bodyStrong" color={isSelected ? 'onPrimary' : 'text'}>
+                {Number(date.slice(8))}
+              </AppText>
+              <View
+                style={[
+                  styles.dot,
+                  count > 0 && { backgroundColor: isSelected ? colors.onPrimary : colors.brand },
+                ]}
+              />
+            </View>
+          </Touchable>
+        );
+      })}
+    </SwipeArea>
+  );
+}
+
+const CELL_PADDING = 2;
+
+const styles = StyleSheet.create({
+  selector: { marginHorizontal: -CELL_PADDING },
+  columnHeads: { marginLeft: HOUR_LABEL_WIDTH },
+  cell: { flex: 1, paddingHorizontal: CELL_PADDING },
+  day: {
+    paddingVertical: 6,
+    alignItems: 'center',
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    borderRadius: radii.input,
+    backgroundColor: colors.card,
+  },
+  today: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  dot: { width: 6, height: 6, marginTop: 2, borderRadius: radii.pill },
+});

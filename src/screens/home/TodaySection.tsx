@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { RowGroup } from '../../components/Card';
+import { Avatar, IconDisc } from '../../components/Disc';
+import { ListRow } from '../../components/ListRow';
+import { AppointmentStatusChip } from '../../components/schedule/AppointmentStatusChip';
+import { SectionTitle } from '../../components/SectionTitle';
+import { UnsentMark } from '../../components/sync/UnsentMark';
+import { useFormatter } from '../../context/FormatterContext';
+import { toWallClock } from '../../helpers/calendar';
+import { joinCaption } from '../../helpers/text';
+import { useRecord } from '../../hooks/useRecords';
+import type { Appointment } from '../../types/records';
+
+function TodayRow({ appointment, onPress }: { appointment: Appointment; onPress(): void }) {
+  const { t } = useTranslation();
+  const { today, timeZone, formatDayAndTime } = useFormatter();
+  const name = useRecord('patients', appointment.patientId)?.name ?? '';
+  const { date, time } = toWallClock(appointment.start, timeZone);
+  return (
+    <ListRow
+      title={name}
+      caption={joinCaption(
+        date === today ? time : formatDayAndTime(appointment.start),
+        t(`schedule.type.${appointment.type}`),
+      )}
+      leading={<Avatar name={name} />}
+      trailing={<AppointmentStatusChip status={appointment.status} />}
+      onPress={onPress}
+    >
+      <UnsentMark recordId={appointment.id} />
+    </ListRow>
+  );
+}
+
+interface Props {
+  appointments: Appointment[];
+  onPressAppointment(appointment: Appointment): void;
+}
+
+export function TodaySection({ appointments, onPressAppointment }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <SectionTitle
+        title={t('common.today')}
+        detail={t('tabs.schedule')}
+        onPressDetail={() => navigation.navigate('PracticeTabs', { screen: 'Schedule' })}
+      />
+      <RowGroup>
+        {appointments.map(appointment => (
+          <TodayRow
+            key={appointment.id}
+            appointment={appointment}
+            onPress={() => onPressAppointment(appointment)}
+          />
+        ))}
+        {appointments.length === 0 && (
+          <ListRow
+            title={t('home.noAppointmentsToday')}
+            leading={<IconDisc icon="calendar-check-outline" />}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}

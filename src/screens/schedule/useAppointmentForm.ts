@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import * as yup from 'yup';
+import { useFormatter, useValidators } from '../../context/FormatterContext';
+import type { AppointmentStatus, AppointmentType, TimeSlot } from '../../domain/appointments';
+import { toInstant, toWallClock, type WallClock } from '../../helpers/calendar';
+import { useForm } from '../../hooks/useForm';
+import { useProfile } from '../../hooks/useRecords';
+import { LIMITS } from '../../types/generated/limits';
+import type { Routes } from '../../types/navigation';
+import type { Appointment, Instant } from '../../types/records';
+import { useAppointmentSaving } from './useAppointmentSaving';
+
+const limits = LIMITS.AppointmentValues;
+
+export interface AppointmentFormOptions {
+  /** The appointment as the form opened it, or null for a new one. */
+  original: Appointment | null;
+  params: Routes['AppointmentForm'];
+  onSaved(start: Instant): void;
+}
+
+export function useAppointmentForm({ original, params, onSaved }: AppointmentFormOptions) {
+  const { t } = useTranslation();
+  const { today, timeZone, formatInput } = useFormatter();
+  const { readNumber, requiredChoice, requiredNumber } = useValidators();
+  const { defaultDurationMin, defaultPrice } = useProfile();
+  const saveAppointment = useAppointmentSaving();
+  const originalStart = original && toWallClock(original.start, timeZone);
+  const durationOptions = { unit: t('units.min'), fractionDigits: 0 };
+
+  /** An unchanged wall time keeps its instant, which matters in the hour that occurs twice. */
+  function resolveStart({ date, time }: WallClock): Instant {
+    const isUnchanged = original && originalStart?.date === date && originalStart.time === time;
+    return isUnchanged ? original.start : toInstant({ date, time }, timeZone);
+  }
+
+  const form = useForm({
+    initialValues: {
+      patientId: original?.patientId ?? params.patientId ?? '',
+      date: originalStart?.date ?? params.date ?? today,
+      time: originalStart?.time ?? params.time ?? '',
+      durationMin: formatInput(original?.durationMin ?? defaultDurationMin),
+      type: original?.type ?? 'return',
+      price: formatInput(original?.price ?? defaultPrice),
+      status: original?.status ?? 'scheduled',
+    },
+    schema: yup.object({
+      patientId: requiredChoice<string>(),
+      date: requiredChoice<string>(),
+      time: requiredChoice<string>(),
+      durationMin: requiredNumber(limits.durationMin, durationOptions),
+      type: requiredChoice<AppointmentType>(),
+      price: requiredNumber(limits.price, { fractionDigits: 2 }),
+      status: requiredChoice<AppointmentStatus>(),
+    }),
+    async onSubmit({ date, time, ...fields }) {
+      const start = resolveStart({ date, time });
+      if ((await saveAppointment(original, { ...fields, start })) === 'slotTaken') {
+        return { time: t('schedule.chooseAnotherTime') };
+      }
+      onSaved(start);
+    },
+  });
+
+  const durationMin = readNumber(form.values.durationMin, limits.durationMin, durationOptions);
+  /** The slot as entered so far; null until it is complete. */
+  const slot: TimeSlot | null =
+    form.values.time && typeof durationMin === 'number'
+      ? { start: resolveStart(form.values), durationMin }
+      : null;
+
+  return { form, slot };
+}
