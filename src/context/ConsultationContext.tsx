@@ -1,11 +1,41 @@
-import type { ReactNode } from 'react';
+import { createContext, use, useEffect, useMemo, useSyncExternalStore, type ReactNode } from 'react';
+import { RecordingManager } from '../sync/recordingManager';
+import { useAdapters } from './AdaptersContext';
+import { useSyncClient, useWorkspace } from './SessionContext';
+import { useRequiredContext } from './useRequiredContext';
 
-// PLACEHOLDER
+/** Null outside the nutritionist's app. */
+export const ConsultationContext = createContext<RecordingManager | null>(null);
+
+/** Recording and uploading run while this is mounted, whichever screen is open. */
 export function ConsultationProvider({ children }: { children: ReactNode }) {
-  return children;
+  const adapters = useAdapters();
+  const sync = useSyncClient();
+  const { api, store, user } = useWorkspace();
+  const manager = useMemo(
+    () => new RecordingManager({ adapters, api, store, sync, userId: user.id }),
+    [adapters, api, store, sync, user.id],
+  );
+
+  useEffect(() => {
+    manager.start();
+    return () => void manager.stop();
+  }, [manager]);
+
+  return <ConsultationContext value={manager}>{children}</ConsultationContext>;
 }
 
-/** The number of recordings whose audio exists only on this phone. */
+export function useRecordingManager(): RecordingManager {
+  return useRequiredContext(ConsultationContext, 'ConsultationProvider');
+}
+
+const subscribeToNothing = () => () => undefined;
+
+/** The number of recordings whose audio exists only on this phone. 0 for a patient account. */
 export function usePendingRecordingCount(): number {
-  return 0;
+  const state = use(ConsultationContext)?.recordings.state;
+  return useSyncExternalStore(
+    state?.subscribe ?? subscribeToNothing,
+    () => state?.getState().recordings?.filter(({ stage }) => stage !== 'uploaded').length ?? 0,
+  );
 }
