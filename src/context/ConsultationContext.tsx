@@ -1,4 +1,11 @@
-import { createContext, use, useEffect, useMemo, useSyncExternalStore, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useMemo,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
 import { RecordingManager } from '../sync/recordingManager';
 import { useAdapters } from './AdaptersContext';
 import { useSyncClient, useWorkspace } from './SessionContext';

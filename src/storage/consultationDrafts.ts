@@ -38,7 +38,9 @@ export async function readConsultationDraft(
   store: EncryptedStore,
   target: DraftTarget,
 ): Promise<ConsultationDraft | null> {
-  return (await readDraft<ConsultationDraft>(store, target.patientId, getDraftName(target))) ?? null;
+  return (
+    (await readDraft<ConsultationDraft>(store, target.patientId, getDraftName(target))) ?? null
+  );
 }
 
 /** Null removes the draft. */

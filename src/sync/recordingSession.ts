@@ -116,7 +116,10 @@ export class RecordingSession {
   private async openSegment(recording: Recording): Promise<void> {
     const { adapters, segmentFiles } = this.options;
     const { recorder } = adapters;
-    const { fileName, path } = await segmentFiles.allocateSegment(recording, recorder.fileExtension);
+    const { fileName, path } = await segmentFiles.allocateSegment(
+      recording,
+      recorder.fileExtension,
+    );
     const segment: OpenSegment = {
       recording,
       fileName,

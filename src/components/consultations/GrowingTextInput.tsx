@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { colors, spacing, typography } from '../../constants/theme';
+import { AppText } from '../AppText';
+import { fieldStyles, type FieldTexts } from '../form/FieldFrame';
+
+const MINIMUM_HEIGHT = 132;
+const LINE_HEIGHT = 23;
+
+type Props = FieldTexts & Pick<TextInputProps, 'value' | 'onChangeText' | 'placeholder'>;
+
+/** A long text that grows with its content. Its section's title is its visible label. */
+export function GrowingTextInput({ label, hint, error, ...inputProps }: Props) {
+  const [isFocused, setIsFocused] = useState(false);
+  const [contentHeight, setContentHeight] = useState(0);
+  return (
+    <View style={styles.frame}>
+      <View
+        style={[
+          fieldStyles.box,
+          styles.box,
+          isFocused && fieldStyles.focused,
+          !!error && fieldStyles.invalid,
+        ]}
+      >
+        <TextInput
+          {...inputProps}
+          multiline
+          scrollEnabled={false}
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          placeholderTextColor={colors.placeholder}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          onContentSizeChange={event => setContentHeight(event.nativeEvent.contentSize.height)}
+          style={[styles.input, { minHeight: Math.max(contentHeight, MINIMUM_HEIGHT) }]}
+        />
+      </View>
+      {error || hint ? (
+        <AppText variant="small" color={error ? 'danger' : 'secondaryText'} aria-live="polite">
+          {error || hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { gap: 4 },
+  box: { paddingVertical: spacing.sm },
+  input: {
+    ...typography.body,
+    flex: 1,
+    minWidth: 0,
+    padding: 0,
+    lineHeight: LINE_HEIGHT,
+    color: colors.text,
+    textAlignVertical: 'top',
+  },
+});

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../context/FormatterContext';
+import { toWallClock } from '../../helpers/calendar';
+import { getFirstName, joinCaption } from '../../helpers/text';
+import type { Consultation, Patient } from '../../types/records';
+
+/** The subtitle is one line, and a longer name would push the time out of it. */
+const MAXIMUM_NAME_LENGTH = 18;
+
+/** `Ana Ribeiro · consent given 10:02` on the day of a recording, and otherwise its date. */
+export function useConsultationSubtitle(patient: Patient, consultation?: Consultation): string {
+  const { t } = useTranslation();
+  const { formatDayAndTime, formatTime, timeZone, today } = useFormatter();
+  if (!consultation) {
+    return patient.name;
+  }
+  const { consentedAt, startedAt } = consultation;
+  const isToday = toWallClock(startedAt, timeZone).date === today;
+  return joinCaption(
+    patient.name.length > MAXIMUM_NAME_LENGTH ? getFirstName(patient.name) : patient.name,
+    consentedAt && isToday
+      ? t('consultations.consentGiven', { time: formatTime(consentedAt) })
+      : formatDayAndTime(startedAt),
+  );
+}
