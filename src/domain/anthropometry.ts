@@ -3,8 +3,10 @@ import Big from 'big.js';
 import { roundHalfUp } from '../helpers/decimal';
 import type { Patient } from '../types/records';
 
-/** The sex whose coefficients or cut-offs apply. */
-export type ReferenceSex = Exclude<Patient['sex'], 'other'>;
+/** The sexes for which coefficients and cut-offs are published. */
+export const REFERENCE_SEXES = ['F', 'M'] as const;
+
+export type ReferenceSex = (typeof REFERENCE_SEXES)[number];
 
 export type BmiClass =
   | 'severeThinness'

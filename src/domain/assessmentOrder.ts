@@ -1,5 +1,5 @@
 import { compareText } from '../helpers/text';
-import type { Assessment } from '../types/records';
+import type { Assessment, CalendarDate } from '../types/records';
 
 /** Oldest first: by assessment date, then by creation time. */
 export function sortAssessments(assessments: readonly Assessment[]): Assessment[] {
@@ -11,4 +11,18 @@ export function sortAssessments(assessments: readonly Assessment[]): Assessment[
 
 export function findLatestAssessment(assessments: readonly Assessment[]): Assessment | undefined {
   return sortAssessments(assessments).at(-1);
+}
+
+/** The assessments that precede one dated `date`, oldest first. `edited` is null for a new one. */
+export function listEarlierAssessments(
+  assessments: readonly Assessment[],
+  date: CalendarDate,
+  edited: Assessment | null,
+): Assessment[] {
+  const wasCreatedEarlier = (other: Assessment) => !edited || other.createdAt < edited.createdAt;
+  return sortAssessments(assessments).filter(
+    other =>
+      other.id !== edited?.id &&
+      (other.date < date || (other.date === date && wasCreatedEarlier(other))),
+  );
 }

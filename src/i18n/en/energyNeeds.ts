@@ -1,1 +1,45 @@
-export const energyNeeds = {};
+export const energyNeeds = {
+  title: 'Energy needs',
+  basis: '{{weight}} and {{height}} on {{date}}',
+  kcal: '{{kcal}} kcal',
+  kcalPerKg: '{{kcal}} kcal per kg',
+  expenditure: 'Daily expenditure',
+  target: 'Daily target',
+  restingEnergy: 'Resting energy',
+  equations: {
+    mifflinStJeor: 'Mifflin-St Jeor',
+    harrisBenedict: 'Harris-Benedict 1984',
+    faoWhoUnu: 'FAO/WHO/UNU',
+    cunningham: 'Cunningham',
+  },
+  unavailable: {
+    outsideAges: 'For adults, from age {{age}}',
+    needsSex: 'Choose the coefficients first',
+    needsLeanMass: 'Needs lean mass or body fat in the latest assessment',
+  },
+  activityFactor: 'Activity factor',
+  activity: {
+    sedentary: 'Sedentary',
+    sedentaryOrLight: 'Sedentary or lightly active',
+    light: 'Lightly active',
+    moderate: 'Moderately active',
+    vigorous: 'Very active',
+    extreme: 'Extremely active',
+  },
+  adultFactors: 'These factors are for adults and leave out the energy for growth.',
+  goal: 'Goal',
+  goals: { lose: 'Lose', maintain: 'Maintain', gain: 'Gain' },
+  adjustment: {
+    lose: '{{kcal}} kcal less a day',
+    maintain: 'No adjustment',
+    gain: '{{kcal}} kcal more a day',
+  },
+  decrease: 'Subtract {{kcal}} kcal',
+  increase: 'Add {{kcal}} kcal',
+  outsidePlanLimits: 'A plan cannot target {{kcal}} kcal, so the nearest limit is used.',
+  apply: 'Use {{kcal}} kcal',
+  empty: {
+    title: 'No assessment yet',
+    message: 'The equations need a weight and a height. Your plan stays open while you add them.',
+  },
+};
