@@ -1,6 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, type ButtonProps } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { OtherMeasures } from '../../components/evolution/OtherMeasures';
+import { TrendCard } from '../../components/evolution/TrendCard';
+import { ScreenFooter, ScrollContent } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import { CHARTED_MEASURES } from '../../domain/bodyMeasures';
+import { usePatientRecords } from '../../hooks/useRecords';
 import type { Patient } from '../../types/records';
+import { ShareReportButton } from './ShareReportButton';
 
-// PLACEHOLDER
-export function EvolutionTab(_props: { patient: Patient }) {
-  return null;
+export function EvolutionTab({ patient }: { patient: Patient }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const assessments = usePatientRecords('assessments', patient.id);
+  const plans = usePatientRecords('plans', patient.id);
+  const newAssessmentButton: ButtonProps = {
+    icon: 'plus',
+    label: t('assessments.new'),
+    onPress: () => navigation.navigate('AssessmentForm', { patientId: patient.id }),
+  };
+
+  if (!assessments || !plans) {
+    return (
+      <ScrollContent>
+        <Skeleton />
+      </ScrollContent>
+    );
+  }
+  if (assessments.length < 2) {
+    return (
+      <ScrollContent>
+        <EmptyState
+          title={t('evolution.empty.title')}
+          message={t('evolution.empty.message')}
+          action={newAssessmentButton}
+        />
+      </ScrollContent>
+    );
+  }
+  return (
+    <>
+      <ScrollContent>
+        {CHARTED_MEASURES.map(measure => (
+          <TrendCard key={measure} measure={measure} assessments={assessments} plans={plans} />
+        ))}
+        <OtherMeasures assessments={assessments} />
+      </ScrollContent>
+      <ScreenFooter style={styles.footer}>
+        <ShareReportButton patientName={patient.name} assessments={assessments} plans={plans} />
+        <Button {...newAssessmentButton} style={styles.primaryButton} />
+      </ScreenFooter>
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', flexWrap: 'wrap' },
+  primaryButton: { flexGrow: 3, maxWidth: '100%' },
+});
