@@ -13,6 +13,7 @@ from alecrim.auth.schemas import (
 from alecrim.auth.service import create_user, find_user_by_email, sign_in_user
 from alecrim.auth.tokens import decode_token, refresh_device_session, revoke_device_session
 from alecrim.errors import UnauthorizedError
+from alecrim.invites.service import REDEEM_LIMIT_PER_ADDRESS, redeem_invite
 from alecrim.rate_limits.service import ClientAddress, RateLimit, limit_failures
 from alecrim.services import AppServices
 
@@ -23,8 +24,17 @@ SIGN_IN_LIMIT_PER_ADDRESS = RateLimit("sign_in_per_address", 100, timedelta(minu
 
 
 @router.post("/signup", status_code=201)
-def sign_up(body: SignUpRequest, services: AppServices) -> SignInResponse:
+def sign_up(body: SignUpRequest, services: AppServices, address: ClientAddress) -> SignInResponse:
+    """A patient needs a valid `inviteCode`. A refused sign-up leaves the code unused."""
     password_hash = hash_password(services.settings, body.password)
+    if body.role == "patient":
+        with (
+            limit_failures(services, REDEEM_LIMIT_PER_ADDRESS, address),
+            services.database.begin_write() as session,
+        ):
+            user = create_user(session, body, password_hash)
+            redeem_invite(session, user.id, body.invite_code or "")
+            return sign_in_user(session, services.settings, user)
     with services.database.begin_write() as session:
         user = create_user(session, body, password_hash)
         return sign_in_user(session, services.settings, user)
