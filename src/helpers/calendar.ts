@@ -52,6 +52,15 @@ function getWallTimestamp(timestamp: number, timeZone: string): number {
   return Date.UTC(year, month - 1, day, hour % 24, minute);
 }
 
+/** A phone's time zone database can be older than the server's. */
+export function isTimeZoneSupported(timeZone: string): boolean {
+  try {
+    return Number.isFinite(getWallTimestamp(0, timeZone));
+  } catch {
+    return false;
+  }
+}
+
 export function toWallClock(instant: Instant | number, timeZone: string): WallClock {
   const text = new Date(getWallTimestamp(new Date(instant).getTime(), timeZone)).toISOString();
   return { date: text.slice(0, 10), time: text.slice(11, 16) };

@@ -70,6 +70,10 @@ export function createFormatter({ language, timeZone, currency, today, t }: Form
     return text.charAt(0).toUpperCase() + text.slice(1);
   }
 
+  function formatMoney(amount: number): string {
+    return getNumberFormat(language, { style: 'currency', currency }).format(amount);
+  }
+
   /** `Today`, `Tomorrow`, `Yesterday` or `Mon, 11 Jan`. */
   function formatDay(date: CalendarDate): string {
     const key = RELATIVE_DAY_KEYS[countDaysBetween(today, date) + 1];
@@ -81,6 +85,8 @@ export function createFormatter({ language, timeZone, currency, today, t }: Form
     timeZone,
     currency,
     today,
+    currencySymbol: formatMoney(0).replace(/[\d\s.,]/g, ''),
+    formatMoney,
     formatDate,
     formatDay,
     /** Exactly `fractionDigits` decimals: `1,235` or `42.0`. */
@@ -91,8 +97,6 @@ export function createFormatter({ language, timeZone, currency, today, t }: Form
     /** The text that a form field starts with: every stored decimal and no grouping. */
     formatInput: (value: number | null | undefined) =>
       String(value ?? '').replace('.', language === 'en' ? '.' : ','),
-    formatMoney: (amount: number) =>
-      getNumberFormat(language, { style: 'currency', currency }).format(amount),
     formatTime: (instant: Instant) => toWallClock(instant, timeZone).time,
     /** `Today, 10:00`. */
     formatDayAndTime(instant: Instant): string {

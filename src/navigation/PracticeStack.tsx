@@ -18,6 +18,7 @@ import { PatientFormScreen } from '../screens/patients/PatientFormScreen';
 import { PlanEditorScreen } from '../screens/plans/PlanEditorScreen';
 import { PlanVersionScreen } from '../screens/plans/PlanVersionScreen';
 import { AppointmentFormScreen } from '../screens/schedule/AppointmentFormScreen';
+import { SettingsFormScreen } from '../screens/settings/SettingsFormScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { UnsentChangesScreen } from '../screens/sync/UnsentChangesScreen';
 import { PracticeTabs } from './PracticeTabs';
@@ -52,6 +53,7 @@ export function PracticeStack() {
           <Stack.Screen name="PaymentDetail" component={PaymentDetailScreen} />
           <Stack.Screen name="Consultation" component={ConsultationScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="SettingsForm" component={SettingsFormScreen} />
           <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
           <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
           <Stack.Screen name="AccountDeletion" component={AccountDeletionScreen} />

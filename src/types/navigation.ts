@@ -4,6 +4,8 @@ import type { CalendarDate, ClockTime } from './records';
 
 export type PatientTab = 'overview' | 'history' | 'evolution' | 'adherence' | 'payments';
 
+export type SettingsSection = 'profile' | 'consultations' | 'region' | 'pix';
+
 export type PracticeTabRoutes = {
   Home: undefined;
   Patients: undefined;
@@ -44,6 +46,7 @@ export type Routes = {
   PaymentDetail: { patientId: string; paymentId: string };
   Consultation: { patientId: string; consultationId?: string; appointmentId?: string };
   Settings: undefined;
+  SettingsForm: { section: SettingsSection };
   UnsentChanges: undefined;
 
   CompanionTabs: NavigatorScreenParams<CompanionTabRoutes> | undefined;

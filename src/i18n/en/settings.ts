@@ -13,11 +13,11 @@ export const settings = {
   pixKeyHint: 'CPF, CNPJ, phone with +55, e-mail or random key',
   pixKeyInvalid: 'This is not a valid Pix key. Check the digits.',
   registerNumberHint: 'Printed on plans and receipts',
-  priceHint: 'Filled in for new appointments',
+  registerNumberMissing: 'Add your register number',
+  consultationsIntroduction: 'New appointments start with these. You can change them in each one.',
   currencyHint: 'Existing amounts are not converted',
   timeZoneHint: 'Your schedule and “today” follow it',
   timeZoneUnsupported: 'This phone does not know that time zone. Choose a nearby city.',
-  allSynced: 'Everything is synced',
   unsentCount_one: '{{count}} change not sent yet',
   unsentCount_other: '{{count}} changes not sent yet',
   fields: {

@@ -15,11 +15,12 @@ export const settings: typeof en.settings = {
   pixKeyHint: 'CPF, CNPJ, celular com +55, e-mail ou chave aleatória',
   pixKeyInvalid: 'Esta chave Pix não é válida. Confira os dígitos.',
   registerNumberHint: 'Aparece nos planos e recibos',
-  priceHint: 'Preenchido em novos agendamentos',
+  registerNumberMissing: 'Adicione seu registro profissional',
+  consultationsIntroduction:
+    'Novos agendamentos começam com estes valores. Você pode mudá-los em cada um.',
   currencyHint: 'Os valores existentes não são convertidos',
   timeZoneHint: 'Define a agenda e o “hoje”',
   timeZoneUnsupported: 'Este celular não conhece esse fuso. Escolha uma cidade próxima.',
-  allSynced: 'Tudo sincronizado',
   unsentCount_one: '{{count}} alteração ainda não enviada',
   unsentCount_other: '{{count}} alterações ainda não enviadas',
   fields: {

@@ -1,6 +1,61 @@
 import type * as en from '../en/sync';
 
 export const sync: typeof en.sync = {
+  title: 'Sincronização',
+  allSynced: 'Tudo sincronizado',
+  allSyncedMessage: 'O que você altera sem sinal espera aqui até ser enviado.',
+  heldBack: 'Depende de uma alteração acima',
+  thisPhone: 'Neste celular',
+  otherPhone: 'Em outro celular',
+  keepChosen: 'Manter os valores escolhidos',
+  sendAllAgain: 'Reenviar todas as {{count}}',
+  discardTitle: 'Descartar esta alteração?',
+  discardMessage: 'Ela só existe neste celular e não poderá ser recuperada.',
+  discardDependents_one: '{{count}} alteração que depende dela também será descartada.',
+  discardDependents_other: '{{count}} alterações que dependem dela também serão descartadas.',
+  change: { created: 'Inclusão', edited: 'Edição', deleted: 'Exclusão' },
+  value: {
+    yes: 'Sim',
+    no: 'Não',
+    empty: 'Em branco',
+    linked: 'Ligado a um agendamento',
+    otherField: 'Detalhes',
+  },
+  resource: {
+    profiles: 'Ajustes',
+    patients: 'Paciente',
+    foods: 'Alimento',
+    planTemplates: 'Modelo',
+    plans: 'Plano alimentar',
+    assessments: 'Avaliação',
+    appointments: 'Agendamento',
+    payments: 'Pagamento',
+    consultations: 'Consulta',
+  },
+  failure: {
+    edit_conflict: { title: 'Alterado em dois celulares.', message: 'Escolha o que manter.' },
+    slot_taken: {
+      title: 'Horário ocupado',
+      message: '— outro celular agendou primeiro. Edite para escolher outro horário.',
+    },
+    deleted: {
+      title: 'Excluído em outro celular.',
+      message: 'Você pode salvar sua versão como um novo registro.',
+      action: 'Salvar como novo',
+    },
+    not_found: {
+      title: 'Não está no servidor.',
+      message: 'Falta um registro do qual este depende.',
+    },
+    restored: {
+      title: 'O servidor voltou a um backup.',
+      message: 'Esta alteração foi feita depois dele.',
+      action: 'Reenviar',
+    },
+    invalid: { title: 'Não aceito.', message: 'Edite e confira:' },
+    too_large: { title: 'Grande demais.', message: 'Edite e encurte o texto.' },
+    other: { title: 'Não aceito.', message: 'Edite ou tente de novo.' },
+  },
   offline: 'Sem conexão — as alterações serão enviadas',
   problem: {
     server: 'Servidor sem resposta — as alterações serão enviadas',

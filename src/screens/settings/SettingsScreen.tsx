@@ -1,4 +1,100 @@
-// PLACEHOLDER
-export function SettingsScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { RowGroup } from '../../components/Card';
+import { Avatar, IconDisc } from '../../components/Disc';
+import { LanguageRow } from '../../components/LanguageRow';
+import { ListRow } from '../../components/ListRow';
+import { Screen, ScrollContent } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { usePendingRecordingCount } from '../../context/ConsultationContext';
+import { useFormatter } from '../../context/FormatterContext';
+import { useWorkspace } from '../../context/SessionContext';
+import { joinCaption } from '../../helpers/text';
+import { useQueue } from '../../hooks/useQueue';
+import { useProfile } from '../../hooks/useRecords';
+import { useSignOut } from '../../hooks/useSignOut';
+import type { ScreenProps, SettingsSection } from '../../types/navigation';
+import { AccountSecurityRows } from '../account/AccountSecurityRows';
+import { getCityName } from './RegionFields';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const { user } = useWorkspace();
+  const profile = useProfile();
+  const unsentCount = useQueue().length;
+  const signOut = useSignOut(unsentCount + usePendingRecordingCount());
+  const openSection = (section: SettingsSection) => () =>
+    navigation.navigate('SettingsForm', { section });
+
+  return (
+    <Screen header={<ScreenHeader title={t('settings.title')} />}>
+      <ScrollContent>
+        <RowGroup>
+          <ListRow
+            title={profile.name}
+            caption={user.email}
+            leading={<Avatar name={profile.name} isRinged />}
+            hasChevron
+            onPress={openSection('profile')}
+          >
+            <AppText variant="caption" color={profile.registerNumber ? 'secondaryText' : 'primary'}>
+              {profile.registerNumber || t('settings.registerNumberMissing')}
+            </AppText>
+          </ListRow>
+        </RowGroup>
+        <RowGroup>
+          <ListRow
+            title={t('settings.consultations')}
+            caption={t('settings.consultationsCaption', {
+              price: formatMoney(profile.defaultPrice),
+              duration: profile.defaultDurationMin,
+            })}
+            leading={<IconDisc icon="calendar-clock-outline" />}
+            hasChevron
+            onPress={openSection('consultations')}
+          />
+          <ListRow
+            title={t('settings.pix')}
+            caption={profile.pixKey || t('settings.pixMissing')}
+            leading={<IconDisc icon="qrcode" />}
+            hasChevron
+            onPress={openSection('pix')}
+          />
+          <ListRow
+            title={t('settings.region')}
+            caption={joinCaption(profile.currency, getCityName(profile.timeZone))}
+            leading={<IconDisc icon="earth" />}
+            hasChevron
+            onPress={openSection('region')}
+          />
+          <LanguageRow />
+          <ListRow
+            title={t('sync.title')}
+            caption={
+              unsentCount > 0
+                ? t('settings.unsentCount', { count: unsentCount })
+                : t('sync.allSynced')
+            }
+            leading={
+              <IconDisc
+                icon={unsentCount > 0 ? 'cloud-upload-outline' : 'cloud-check-outline'}
+                tone={unsentCount > 0 ? 'warning' : 'success'}
+              />
+            }
+            hasChevron
+            onPress={() => navigation.navigate('UnsentChanges')}
+          />
+        </RowGroup>
+        <AccountSecurityRows />
+        <Button
+          variant="outline"
+          icon="logout"
+          label={t('auth.signOut.action')}
+          onPress={signOut}
+        />
+      </ScrollContent>
+    </Screen>
+  );
 }

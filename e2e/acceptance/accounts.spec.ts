@@ -1,0 +1,63 @@
+import { expect, PASSWORD, test } from '../support/fixtures';
+import type { Phone } from '../support/phone';
+
+async function signIn(phone: Phone, email: string, password: string) {
+  await phone.fillFields({ 'E-mail': email, Password: password });
+  await phone.tap('Sign in');
+}
+
+async function findResetLink(email: string): Promise<string | undefined> {
+  const response = await fetch(`${process.env.E2E_INBOX_URL}/api/email`);
+  const messages = (await response.json()) as { to: { address: string }[]; text: string }[];
+  return messages.find(({ to }) => to[0].address === email)?.text.match(/http\S+/)?.[0];
+}
+
+test('signing in downloads the practice', async ({ phone, demo }) => {
+  await phone.launch();
+  await phone.tap('Sign in');
+  await signIn(phone, ` ${demo.logins.nutritionistEmail.toUpperCase()} `, PASSWORD);
+  await phone.openTab('Patients');
+  await phone.expectText('Bruno Lima');
+});
+
+test('the mailed link sets a new password', async ({ phone, account }) => {
+  const { email } = account.credentials.user;
+  await phone.launch();
+  await phone.tap('Sign in');
+  await phone.fillFields({ 'E-mail': email });
+  await phone.tap('Forgot your password?');
+  await phone.tap('Send link');
+  await expect.poll(() => findResetLink(email), { timeout: 60_000 }).toBeDefined();
+
+  const browserTab = await phone.page.context().newPage();
+  await browserTab.goto((await findResetLink(email)) as string);
+  await browserTab.getByLabel('New password').fill('another long password');
+  await browserTab.getByRole('button', { name: 'Save password' }).click();
+  await expect(browserTab.getByRole('heading')).toHaveText('Password changed');
+  await browserTab.close();
+
+  await phone.tap('Back to sign in');
+  await signIn(phone, email, 'another long password');
+  await phone.expectText('Marina Costa');
+});
+
+test('signing out warns about unsent changes', async ({ phone, account }) => {
+  await phone.launch(account, { connection: 'offline' });
+  await phone.tap('Settings');
+  await phone.tapRow('Consultation defaults');
+  await phone.fillFields({ 'Default price': '180' });
+  await phone.tap('Save');
+  await phone.tap('Sign out');
+  await phone.expectText('1 change has not reached the server. If you sign out now, it is lost.');
+});
+
+test('a sign-out lasts across a restart', async ({ phone, account }) => {
+  await phone.launch(account);
+  await phone.tap('Settings');
+  await phone.tap('Sign out');
+  await phone.expectText('Sign out?');
+  await phone.tap('Sign out');
+  await phone.expectText('Create account');
+  await phone.restart();
+  await phone.expectText('Create account');
+});
