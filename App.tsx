@@ -25,7 +25,9 @@ export function App({ adapters }: { adapters: Adapters }) {
   useEffect(() => {
     void readLanguage(openDatabase)
       .then(language => language && i18n.changeLanguage(language))
-      .finally(() => session.restoreSession());
+      // The device's language stays; restoreSession reports storage that cannot be read.
+      .catch(() => undefined)
+      .then(() => session.restoreSession());
   }, [i18n, openDatabase, session]);
 
   return (
