@@ -1,6 +1,7 @@
-import type { FilePicker } from '../../src/adapters/filePicker';
+import type { FilePicker, PickedFile } from '../../src/adapters/filePicker';
 
-// PLACEHOLDER
-export function createFakeFilePicker(): FilePicker {
-  return {};
+/** Each pick takes the next of `queuedFiles`; with none left, the user cancels. */
+export function createFakeFilePicker(): FilePicker & { queuedFiles: PickedFile[] } {
+  const queuedFiles: PickedFile[] = [];
+  return { queuedFiles, pickSpreadsheet: async () => queuedFiles.shift() ?? null };
 }

@@ -1,1 +1,67 @@
-export const foodImport = {};
+export const foodImport = {
+  intro: {
+    title: 'Bring your food table',
+    message: 'Your own spreadsheet, or a published table such as TACO.',
+    formats: {
+      title: 'CSV, XLSX or XLS',
+      caption: 'Up to {{megabytes}} MB and {{rows}} rows',
+    },
+    columns: {
+      title: 'You confirm the columns',
+      caption: 'Name, energy, protein, carbohydrate and fat',
+    },
+    duplicates: {
+      title: 'No duplicates',
+      caption: 'A food you already have stays as it is',
+    },
+  },
+  chooseFile: 'Choose file',
+  chooseAnotherFile: 'Choose another file',
+  reading: 'Reading the file…',
+  offline: 'Importing needs a connection.',
+  columns: 'Columns',
+  column: 'Column {{number}}',
+  sample: 'For example: {{sample}}',
+  energyUnit: 'Energy unit',
+  kilojoules: 'kJ',
+  serving: 'Values are per',
+  otherWeight: 'Another weight…',
+  weightInColumn: 'Grams in “{{column}}”',
+  servingWeight: 'Serving weight',
+  incomplete: {
+    title: 'Choose the columns.',
+    message: 'Each value needs a column of its own.',
+  },
+  counts: {
+    new_one: 'new food',
+    new_other: 'new foods',
+    imported_one: 'food imported',
+    imported_other: 'foods imported',
+    existing: 'Already in My foods',
+  },
+  firstFoods: 'First foods',
+  skippedRows: 'Skipped rows',
+  row: 'Row {{number}}',
+  unnamed: 'No name',
+  reasons: {
+    missingName: 'The name is blank',
+    nameTooLong: 'The name is too long',
+    missingEnergy: 'No energy value',
+    invalidNumber: 'Not a number',
+    invalidServing: 'No serving weight in grams',
+    outOfRange: 'Not possible in 100 g. Check the unit and the serving',
+    extraCells: 'More cells than the header. Put the name in quotes',
+    duplicate: 'Same name as an earlier row',
+  },
+  confirm_one: 'Import {{total}} food',
+  confirm_other: 'Import {{total}} foods',
+  nothingNew: 'Nothing new to import',
+  errors: {
+    too_large: 'This file is over {{megabytes}} MB. Split it, or remove unused columns.',
+    too_many_rows: 'This table has more than {{rows}} rows. Split it into smaller files.',
+    workbook_too_large: 'This workbook is too large once opened. Save the food sheet as CSV.',
+    unreadable_file:
+      'This file is damaged, has a password or is not a spreadsheet. Save it again as CSV or XLSX.',
+    no_table: 'No food values were found. The file needs one food a row, with its numbers.',
+  },
+};

@@ -1,0 +1,83 @@
+import { chooseFile, FOOD_TABLE, openFoods } from '../support/foods';
+import { defineScene } from '../support/screenshots';
+
+defineScene('foods', async ({ phone, t, demo, capture }) => {
+  await phone.launch(demo.api);
+  await openFoods(phone);
+  await phone.expectText('Almonds');
+  await capture('list');
+  await phone.setControl('connection', 'offline');
+  await phone.tapRow('Almonds');
+  await phone.fillFields({ [t('foods.fields.kcal100')]: '2423' });
+  await phone.getField(t('foods.fields.fat100')).focus();
+  await capture('form-kilojoules');
+  await phone.tapRow(t('foods.form.kilojouleTitle', { kcal: 579 }));
+  await phone.tap(t('foods.form.addMeasure'));
+  await phone.tap(t('foods.form.save'));
+  await phone.getButton(t('foods.deletion.action')).scrollIntoViewIfNeeded();
+  await capture('form-measures');
+  await phone.tap(t('foods.deletion.action'));
+  await capture('deletion');
+  await phone.tap(t('common.cancel'));
+  await phone.fillFields({
+    [t('foods.form.measureName', { number: 2 })]: 'cup',
+    [t('foods.form.measureGrams', { number: 2 })]: '143',
+  });
+  await phone.tap(t('foods.form.save'));
+  await phone.expectText(t('foods.form.saved'));
+  await capture('list-offline');
+});
+
+defineScene('foods-new', async ({ phone, t, account, capture }) => {
+  await phone.launch(account);
+  await openFoods(phone);
+  await phone.expectText(t('foods.empty.title'));
+  await capture('empty');
+  await phone.openTab(t('foods.segments.reference'));
+  await phone.fillFields({ [t('foods.search')]: 'ovo' });
+  await phone.expectText('Egg, whole, raw, fresh');
+  await capture('reference');
+  await phone.tapRow('Egg, whole, raw, fresh');
+  await capture('reference-detail');
+  await phone.tap(t('common.close'));
+  await phone.fillFields({ [t('foods.search')]: 'zzz' });
+  await capture('no-match');
+});
+
+defineScene('foods-import', async ({ phone, t, account, capture }) => {
+  await phone.launch(account);
+  await openFoods(phone);
+  await phone.tap(t('foods.import'));
+  await capture('introduction');
+  await phone.setControl('connection', 'offline');
+  await capture('offline');
+  await phone.setControl('connection', 'online');
+
+  const pendingRoute = new Promise<() => Promise<void>>(resolve => {
+    void phone.page.route('**/foods/import/preview', route => resolve(() => route.continue()), {
+      times: 1,
+    });
+  });
+  await chooseFile(phone, 'notes.csv', 'Nothing but text');
+  const continueRequest = await pendingRoute;
+  await capture('loading');
+  await continueRequest();
+  await phone.expectText(t('foodImport.errors.no_table'));
+  await capture('error');
+
+  await chooseFile(phone, 'untitled.csv', 'Rice,130,2.7,28,0.3');
+  await phone.expectText(t('foodImport.columns'));
+  await capture('incomplete');
+  await phone.tapRow(`${t('foods.fields.kcal100')}, `);
+  await capture('column-sheet');
+  await phone.tap(t('common.close'));
+
+  await chooseFile(phone, 'Tabela da clínica.csv', FOOD_TABLE);
+  await phone.expectText(t('foodImport.firstFoods'));
+  await capture('review');
+  await phone.getText('Maçã, Fuji, com casca, crua').scrollIntoViewIfNeeded();
+  await capture('review-end');
+  await phone.tap(t('foodImport.confirm', { count: 3, total: 3 }));
+  await phone.getButton(t('common.done')).waitFor();
+  await capture('result');
+});

@@ -1,0 +1,23 @@
+import type { Phone } from './phone';
+
+export const FOOD_TABLE = `Tabela da clínica
+Alimento;Energia (kcal);Proteína (g);Carboidrato (g);Lipídeos (g)
+Arroz, integral, cozido;124;2,6;25,8;1,0
+Feijão, carioca, cozido;76;4,8;13,6;0,5
+Leite, de vaca, integral;*;*;*;*
+Maçã, Fuji, com casca, crua;56;0,3;15,2;Tr
+Pão de queijo;363;ver rótulo;34,2;24,6
+`;
+
+export async function openFoods(phone: Phone) {
+  await phone.tap(new RegExp(`^(Foods|${phone.t('foods.title')})$`));
+}
+
+export async function chooseFile(phone: Phone, name: string, content: string | Buffer) {
+  const { t } = phone;
+  const chooser = phone.page.waitForEvent('filechooser');
+  await phone.tap(
+    new RegExp(`^(${t('foodImport.chooseFile')}|${t('foodImport.chooseAnotherFile')})$`),
+  );
+  await (await chooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
+}
