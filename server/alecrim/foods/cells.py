@@ -8,10 +8,11 @@ ZERO_MARKER = re.compile(r"tr\.?|traces?|tra[cç]os?|n[./]?a\.?|[<≤] ?\d*[.,]?
 # Values that were not analysed.
 MISSING_MARKER = re.compile(r"|\*+|-+|\u2013|\u2014|n[./]?d\.?|null", re.I)
 UNIT_SUFFIX = re.compile(r" ?(g|gr|grams?|gramas?|kcal|kj)$", re.I)
-PLAIN_NUMBER = re.compile(r"[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d{1,2})?", re.I | re.A)
-GROUPED_NUMBER = re.compile(r"([1-9]\d{0,2}([., '])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?", re.A)
+PLAIN_NUMBER = re.compile(r"[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d{1,2})?", re.I)
+GROUPED_NUMBER = re.compile(r"([1-9]\d{0,2}([., '])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?")
 WEIGHT_IN_TEXT = re.compile(r"(?<![\d.,])(\d+(?:[.,]\d+)?) ?(?:g|gr|grams?|gramas?)\b", re.I)
-INVISIBLE_CHARACTERS = re.compile(r"[\x00-\x08\x0e-\x1b\x7f\u200b-\u200d\ufeff]")
+ASCII_PUNCTUATION = str.maketrans("\u2212\uff0e\uff0c\u2019", "-.,'")
+INVISIBLE_CHARACTERS = re.compile(r"[\x00-\x08\x0e-\x1b\x7f\u200b\ufeff]")
 
 
 def clean_cell(value: object) -> str:
@@ -28,7 +29,7 @@ def remove_accents(text: str) -> str:
 
 def parse_number(cell: str) -> float | None:
     """Accept a decimal comma or point. A single separator, as in 1.404, is read as decimal."""
-    text = UNIT_SUFFIX.sub("", cell).replace("\u2212", "-").removeprefix("'")
+    text = UNIT_SUFFIX.sub("", cell).translate(ASCII_PUNCTUATION).removeprefix("'")
     if PLAIN_NUMBER.fullmatch(text):
         return float(text.replace(",", "."))
     if grouped := GROUPED_NUMBER.fullmatch(text):

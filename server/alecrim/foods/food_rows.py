@@ -23,6 +23,7 @@ NEGATIVE_TOLERANCE = -1
 # Below this, the macros are consistent with an energy of zero.
 NEGLIGIBLE_KCAL = 5
 POSSIBLE_THOUSANDS = re.compile(r"[1-9][.,]\d{3}(?!\d)")
+TOTAL_LABEL = re.compile(r"((grand |sub-?)?totals?( geral)?|totais|sum|soma):?", re.I)
 MAXIMUM_QUOTED_LENGTH = 80
 
 
@@ -37,6 +38,7 @@ class InvalidRowError(Exception):
 class ParsedRows:
     foods: list[FoodValues] = field(default_factory=list)
     skipped_rows: list[SkippedRow] = field(default_factory=list)
+    blank_macro_count: int = 0
 
 
 def create_name_key(name: str) -> str:
@@ -81,6 +83,8 @@ def parse_food(row: Row, table: Table, mapping: ColumnMapping) -> FoodValues:
         raise InvalidRowError("extraCells")
     if not name:
         raise InvalidRowError("missingName")
+    if TOTAL_LABEL.fullmatch(name):
+        raise InvalidRowError("totalRow")
     if is_missing(energy_cell):
         raise InvalidRowError("missingEnergy")
     protein, carb, fat = (0.0 if is_missing(cell) else read_amount(cell) for cell in macro_cells)
@@ -133,4 +137,6 @@ def parse_rows(table: Table, mapping: ColumnMapping) -> ParsedRows:
         else:
             name_keys.add(create_name_key(food.name))
             parsed.foods.append(food)
+            if any(is_missing(row.get_cell(index)) for index in mapping.macro_columns):
+                parsed.blank_macro_count += 1
     return parsed

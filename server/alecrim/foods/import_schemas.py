@@ -22,6 +22,7 @@ SkipReason = Literal[
     "outOfRange",
     "extraCells",
     "duplicate",
+    "totalRow",
 ]
 
 
@@ -41,9 +42,12 @@ class ColumnMapping(ApiModel):
     ) = None
 
     @property
+    def macro_columns(self) -> tuple[int | None, ...]:
+        return (self.protein_column, self.carb_column, self.fat_column)
+
+    @property
     def required_columns(self) -> tuple[int | None, ...]:
-        macro_columns = (self.protein_column, self.carb_column, self.fat_column)
-        return (self.name_column, self.energy_column, *macro_columns)
+        return (self.name_column, self.energy_column, *self.macro_columns)
 
     @property
     def is_complete(self) -> bool:
@@ -85,4 +89,6 @@ class FoodImportPreview(FoodImportResult):
     mapping: ColumnMapping
     # While false, the counts are zero and there are no sample foods.
     is_mapping_complete: bool
+    # Foods with a blank macro cell, which is stored as 0.
+    blank_macro_count: int
     sample_foods: list[FoodValues]

@@ -34,6 +34,7 @@ def preview_food_import(
         columns=import_service.describe_columns(parsed.table),
         mapping=parsed.mapping,
         is_mapping_complete=parsed.mapping.is_complete,
+        blank_macro_count=parsed.rows.blank_macro_count,
         sample_foods=foods[:SAMPLE_FOOD_COUNT],
         new_count=new_count,
         existing_count=len(foods) - new_count,

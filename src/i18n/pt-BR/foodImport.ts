@@ -41,6 +41,10 @@ export const foodImport: typeof en.foodImport = {
     imported_other: 'alimentos importados',
     existing: 'Já cadastrados',
   },
+  blankMacros_one:
+    '{{count}} alimento tem proteína, carboidrato ou gordura em branco. O valor fica 0.',
+  blankMacros_other:
+    '{{count}} alimentos têm proteína, carboidrato ou gordura em branco. O valor fica 0.',
   firstFoods: 'Primeiros alimentos',
   skippedRows: 'Linhas ignoradas',
   row: 'Linha {{number}}',
@@ -54,6 +58,7 @@ export const foodImport: typeof en.foodImport = {
     outOfRange: 'Impossível em 100 g. Confira a unidade e a porção',
     extraCells: 'Mais células que o cabeçalho. Ponha o nome entre aspas',
     duplicate: 'Mesmo nome de uma linha anterior',
+    totalRow: 'É um total, não um alimento',
   },
   confirm_one: 'Importar {{total}} alimento',
   confirm_other: 'Importar {{total}} alimentos',

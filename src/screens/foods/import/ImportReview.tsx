@@ -18,6 +18,11 @@ export function ImportReview(props: ColumnFieldsProps) {
           {t('foodImport.incomplete.message')}
         </Notice>
       )}
+      {preview.blankMacroCount > 0 && (
+        <Notice tone="info" icon="information-outline">
+          {t('foodImport.blankMacros', { count: preview.blankMacroCount })}
+        </Notice>
+      )}
       <ColumnFields {...props} />
       {preview.sampleFoods.length > 0 && (
         <>
