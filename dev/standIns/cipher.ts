@@ -1,6 +1,7 @@
 import type { Cipher } from '../../src/adapters/cipher';
 
 const NONCE_BYTES = 12;
+const PASSWORD_HASH_ITERATIONS = 600_000;
 
 // Browsers have these since 2025; TypeScript's library does not declare them yet.
 declare global {
@@ -39,6 +40,19 @@ export function createWebCipher(): Cipher {
       return new TextDecoder().decode(
         await crypto.subtle.decrypt(algorithm, await importKey(key), bytes.subarray(NONCE_BYTES)),
       );
+    },
+    async hashPassword(password, salt) {
+      const passwordBytes = new TextEncoder().encode(password);
+      const key = await crypto.subtle.importKey('raw', passwordBytes, 'PBKDF2', false, [
+        'deriveBits',
+      ]);
+      const algorithm = {
+        name: 'PBKDF2',
+        hash: 'SHA-256',
+        salt: Uint8Array.fromBase64(salt),
+        iterations: PASSWORD_HASH_ITERATIONS,
+      };
+      return new Uint8Array(await crypto.subtle.deriveBits(algorithm, key, 256)).toBase64();
     },
   };
 }

@@ -1,4 +1,10 @@
-import { Buffer, createCipheriv, createDecipheriv, randomBytes } from 'react-native-quick-crypto';
+import {
+  Buffer,
+  createCipheriv,
+  createDecipheriv,
+  pbkdf2,
+  randomBytes,
+} from 'react-native-quick-crypto';
 
 /** AES-256-GCM. A key is base64; a ciphertext is the base64 of nonce, data and tag. */
 export interface Cipher {
@@ -6,12 +12,15 @@ export interface Cipher {
   encryptText(key: string, plaintext: string): Promise<string>;
   /** Rejects when the ciphertext was altered or belongs to another key. */
   decryptText(key: string, ciphertext: string): Promise<string>;
+  /** PBKDF2-HMAC-SHA256, which is slow on purpose. `salt` and the result are base64. */
+  hashPassword(password: string, salt: string): Promise<string>;
 }
 
 const ALGORITHM = 'aes-256-gcm';
 const KEY_BYTES = 32;
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
+const PASSWORD_HASH_ITERATIONS = 600_000;
 
 export function createNativeCipher(): Cipher {
   return {
@@ -31,5 +40,12 @@ export function createNativeCipher(): Cipher {
       const data = [decipher.update(copyRange(NONCE_BYTES, -TAG_BYTES)), decipher.final()];
       return Buffer.concat(data).toString('utf8');
     },
+    hashPassword: (password, salt) =>
+      new Promise((resolve, reject) => {
+        const saltBytes = Buffer.from(salt, 'base64');
+        pbkdf2(password, saltBytes, PASSWORD_HASH_ITERATIONS, KEY_BYTES, 'sha256', (error, hash) =>
+          hash ? resolve(hash.toString('base64')) : reject(error),
+        );
+      }),
   };
 }

@@ -1,6 +1,43 @@
-// PLACEHOLDER
-export type DeviceLock = object;
+import ReactNativeBiometrics from 'react-native-biometrics';
+import type { ClockReading } from '../domain/lockTimeout';
+
+// React Native provides this global, but its types do not declare it.
+declare const performance: { now(): number };
+
+export interface PromptTexts {
+  title: string;
+  cancelLabel: string;
+  passcodeLabel: string;
+}
+
+/** `failed` covers a lockout and a prompt that the system closed. `unavailable`: no screen lock. */
+export type PromptResult = 'success' | 'cancelled' | 'failed' | 'unavailable';
+
+export interface DeviceLock {
+  /** Shows the system prompt for biometrics or the passcode. It never rejects. */
+  authenticateOwner(texts: PromptTexts): Promise<PromptResult>;
+  readClocks(): ClockReading;
+}
 
 export function createNativeDeviceLock(): DeviceLock {
-  return {};
+  const biometrics = new ReactNativeBiometrics({ allowDeviceCredentials: true });
+  return {
+    async authenticateOwner({ title, cancelLabel, passcodeLabel }) {
+      try {
+        const { available } = await biometrics.isSensorAvailable();
+        if (!available) {
+          return 'unavailable';
+        }
+        const { success } = await biometrics.simplePrompt({
+          promptMessage: title,
+          cancelButtonText: cancelLabel,
+          fallbackPromptMessage: passcodeLabel,
+        });
+        return success ? 'success' : 'cancelled';
+      } catch {
+        return 'failed';
+      }
+    },
+    readClocks: () => ({ wallTime: Date.now(), monotonicTime: performance.now() }),
+  };
 }

@@ -10,6 +10,7 @@ import {
   type Credentials,
 } from '../storage/credentials';
 import type { EncryptedStore } from '../storage/encryptedStore';
+import { removeUnlockPassword, storeUnlockPassword } from '../storage/unlockPassword';
 import { eraseUserStore, openUserStore } from '../storage/userStorage';
 import type { Account } from '../types/records';
 import { LocalState } from './localState';
@@ -61,9 +62,10 @@ export class AccountSession {
     }
   }
 
-  // PLACEHOLDER: the password is for the app lock's offline check.
-  async startSession(credentials: Credentials, _password: string): Promise<void> {
+  /** A hash of `password` is kept, so that the app lock can check it offline. */
+  async startSession(credentials: Credentials, password: string): Promise<void> {
     const workspace = await this.openWorkspace(credentials);
+    await storeUnlockPassword(this.adapters, password);
     await writeCredentials(this.adapters.secrets, credentials);
     this.setState({ status: 'signedIn', workspace, isRestored: false });
   }
@@ -74,15 +76,15 @@ export class AccountSession {
     if (state.status !== 'signedIn') {
       return;
     }
-    const { user, api, store, sync } = state.workspace;
+    const { user, store, sync } = state.workspace;
     await removeCredentials(this.adapters.secrets);
     sync?.loop.stop();
     store.close();
     if (reason === 'requested') {
-      // Offline, the server's session is left to expire; this phone no longer holds its token.
-      revokeSession(this.http, api.getTokens().refreshToken).catch(() => undefined);
+      this.revokeTokens(state.workspace);
     }
     try {
+      await removeUnlockPassword(this.adapters);
       if (reason !== 'expired') {
         await eraseUserStore(this.adapters, user.id);
         await this.adapters.audioFiles.removeDirectory([user.id]);
@@ -91,6 +93,20 @@ export class AccountSession {
     } finally {
       this.setState({ status: 'signedOut', reason });
     }
+  }
+
+  /** Signs out from the lock screen. Whoever holds the phone must not erase unsent changes. */
+  async suspendSession(): Promise<void> {
+    const state = this.state.getState();
+    if (state.status === 'signedIn') {
+      await this.endSession('expired');
+      this.revokeTokens(state.workspace);
+    }
+  }
+
+  /** Offline, the server's session is left to expire; this phone no longer holds its token. */
+  private revokeTokens({ api }: Workspace): void {
+    revokeSession(this.http, api.getTokens().refreshToken).catch(() => undefined);
   }
 
   private setState(state: SessionState): void {

@@ -1,6 +1,19 @@
-import type { DeviceLock } from '../../src/adapters/deviceLock';
+import type { DeviceLock, PromptResult } from '../../src/adapters/deviceLock';
 
-// PLACEHOLDER
-export function createFakeDeviceLock(): DeviceLock {
-  return {};
+/** A test sets `promptResult` and `elapsedTime`, and reads `promptCount`. */
+export function createFakeDeviceLock() {
+  const deviceLock = {
+    promptResult: 'success' as PromptResult,
+    promptCount: 0,
+    elapsedTime: 0,
+    async authenticateOwner(): Promise<PromptResult> {
+      deviceLock.promptCount += 1;
+      return deviceLock.promptResult;
+    },
+    readClocks: (): ReturnType<DeviceLock['readClocks']> => ({
+      wallTime: deviceLock.elapsedTime,
+      monotonicTime: deviceLock.elapsedTime,
+    }),
+  };
+  return deviceLock;
 }

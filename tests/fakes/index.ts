@@ -1,5 +1,5 @@
 /** In-memory adapters for Jest and the benchmarks. One instance is one phone. */
-import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
+import { createCipheriv, createDecipheriv, pbkdf2Sync, randomBytes } from 'node:crypto';
 import type { Cipher } from '../../src/adapters/cipher';
 import type { KeyValueDatabase } from '../../src/adapters/keyValueDatabase';
 import type { LifecycleState } from '../../src/adapters/lifecycle';
@@ -32,6 +32,9 @@ const nodeCipher: Cipher = {
     decipher.setAuthTag(bytes.subarray(-16));
     return Buffer.concat([decipher.update(bytes.subarray(12, -16)), decipher.final()]).toString();
   },
+  // One iteration keeps the tests fast.
+  hashPassword: async (password, salt) =>
+    pbkdf2Sync(password, salt, 1, 32, 'sha256').toString('base64'),
 };
 
 function createSignal<Value>(initialValue: Value) {

@@ -1,0 +1,40 @@
+import { capturePdf, defineScene } from '../support/screenshots';
+import { returnFromBackground, signIn } from '../support/security';
+
+defineScene('lock', async ({ phone, t, demo, capture }) => {
+  await phone.launch(undefined, { unlockPrompt: 'cancelled' });
+  await signIn(phone, demo.logins.nutritionistEmail);
+  await phone.openPatient('Ana Ribeiro');
+  await phone.setControl('lifecycle', 'inactive');
+  await capture('cover');
+  await returnFromBackground(phone, '6 minutes');
+  await phone.expectText(t('lock.title'));
+  await capture('locked');
+  await phone.setControl('unlockPrompt', 'failed');
+  await phone.tap(t('lock.unlock'));
+  await capture('failed');
+  await phone.tap(t('auth.signOut.action'));
+  await capture('sign-out');
+  await phone.setControl('screenLock', 'none');
+  await phone.restart();
+  await phone.fillFields({ [t('auth.password')]: 'wrong password' });
+  await phone.tap(t('lock.unlock'));
+  await phone.expectText(t('lock.wrongPassword', { count: 4 }));
+  await capture('password');
+});
+
+defineScene('patient-deletion', async ({ phone, t, demo, capture }) => {
+  await phone.launch(demo.api);
+  await phone.openPatient('Ana Ribeiro');
+  await phone.tap(t('patients.edit'));
+  await phone.tapRow(t('patients.delete'));
+  await phone.expectText(t('account.irreversible'));
+  await capture('form');
+  await phone.tapRow(t('account.export.patient'));
+  await capture('export');
+  await phone.tapRow(t('account.export.pdf'));
+  await capturePdf(phone, 'patient-record');
+  await phone.fillFields({ [t('account.patientDeletion.typeName')]: 'Ana' });
+  await phone.tap(t('account.patientDeletion.submit'));
+  await capture('mismatch');
+});

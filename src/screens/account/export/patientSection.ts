@@ -1,0 +1,146 @@
+/** One patient's whole record, oldest first within each section. */
+import { calculateBmi } from '../../../domain/anthropometry';
+import { sortAssessments } from '../../../domain/assessmentOrder';
+import { RECORDED_MEASURES } from '../../../domain/bodyMeasures';
+import { sortPlanVersions } from '../../../domain/planVersions';
+import { html, type Html } from '../../../helpers/html';
+import { joinCaption } from '../../../helpers/text';
+import type { PatientRecord } from '../../../sync/exportReader';
+import type { Assessment, Consultation } from '../../../types/records';
+import {
+  formatInstant,
+  renderFacts,
+  renderSection,
+  renderTable,
+  sortByKey,
+  type DocumentContext,
+} from './documentParts';
+import { renderPlan } from './planSection';
+
+const MEASURE_UNITS = {
+  weightKg: 'kg',
+  heightCm: 'cm',
+  waistCm: 'cm',
+  hipCm: 'cm',
+  armCm: 'cm',
+  thighCm: 'cm',
+  calfCm: 'cm',
+  bodyFatPct: 'percent',
+  leanMassKg: 'kg',
+} as const;
+
+function renderDetails({ t, formatter }: DocumentContext, { patient }: PatientRecord): Html {
+  return renderFacts([
+    [t('patients.fields.birthDate'), formatter.formatDate(patient.birthDate, 'medium')],
+    [t('patients.fields.sex'), t(`patients.sex.${patient.sex}`)],
+    [
+      t('patients.fields.heightCm'),
+      `${formatter.formatDecimal(patient.heightCm)} ${t('units.cm')}`,
+    ],
+    [t('patients.fields.phone'), patient.phone],
+    [t('patients.fields.email'), patient.email],
+    [t('patients.fields.goal'), patient.goal],
+    [t('patients.fields.allergies'), patient.allergies],
+    [t('patients.fields.notes'), patient.notes],
+  ]);
+}
+
+function describeSkinfolds({ t, formatter }: DocumentContext, { skinfolds }: Assessment) {
+  if (!skinfolds) {
+    return null;
+  }
+  const { protocol, coefficientSex, ...folds } = skinfolds;
+  const sites = (Object.keys(folds) as (keyof typeof folds)[]).map(site => {
+    const thickness = folds[site];
+    const label = t(`assessments.skinfolds.sites.${site}`);
+    return thickness !== null && `${label} ${formatter.formatDecimal(thickness)} ${t('units.mm')}`;
+  });
+  return joinCaption(t(`assessments.skinfolds.protocols.${protocol}`), ...sites);
+}
+
+function renderAssessment(context: DocumentContext, assessment: Assessment): Html {
+  const { t, formatter } = context;
+  const measures = RECORDED_MEASURES.map(measure => {
+    const value = assessment[measure];
+    const unit = t(`units.${MEASURE_UNITS[measure]}`);
+    const text = value === null ? null : `${formatter.formatDecimal(value, 2)} ${unit}`;
+    return [t(`assessments.fields.${measure}`), text] as const;
+  });
+  return html`<h3>${formatter.formatDate(assessment.date, 'medium')}</h3>
+    ${renderFacts([
+      ...measures,
+      [t('assessments.bmi'), formatter.formatNumber(calculateBmi(assessment), 1)],
+      [t('assessments.fields.skinfolds'), describeSkinfolds(context, assessment)],
+      [t('assessments.fields.notes'), assessment.notes],
+    ])}`;
+}
+
+function renderConsultation({ t, formatter }: DocumentContext, consultation: Consultation): Html {
+  const { startedAt, consentedAt, durationSec, summary, transcript } = consultation;
+  const duration = `${formatter.formatNumber(Math.ceil(durationSec / 60))} ${t('units.min')}`;
+  return html`<h3>${formatInstant(formatter, startedAt)}</h3>
+    ${renderFacts([
+      [t('account.document.consent'), consentedAt && formatInstant(formatter, consentedAt)],
+      [t('account.document.duration'), durationSec > 0 && duration],
+      [t('account.document.summary'), summary],
+      [t('account.document.transcript'), transcript],
+    ])}`;
+}
+
+function renderAppointments({ t, formatter }: DocumentContext, { appointments }: PatientRecord) {
+  const columns = ['date', 'duration', 'type', 'status', 'price'] as const;
+  return renderTable(
+    columns.map(column => t(`account.document.${column}`)),
+    sortByKey(appointments, ({ start }) => start).map(appointment => [
+      formatInstant(formatter, appointment.start),
+      `${formatter.formatNumber(appointment.durationMin)} ${t('units.min')}`,
+      t(`account.document.types.${appointment.type}`),
+      t(`account.document.statuses.${appointment.status}`),
+      formatter.formatMoney(appointment.price),
+    ]),
+  );
+}
+
+function renderPayments({ t, formatter }: DocumentContext, { payments }: PatientRecord) {
+  const columns = ['dueDate', 'amount', 'paidDate', 'method'] as const;
+  return renderTable(
+    columns.map(column => t(`account.document.${column}`)),
+    sortByKey(payments, ({ dueDate }) => dueDate).map(({ dueDate, amount, paidDate, method }) => [
+      formatter.formatDate(dueDate, 'medium'),
+      formatter.formatMoney(amount),
+      paidDate ? formatter.formatDate(paidDate, 'medium') : t('account.document.unpaid'),
+      method ? t(`account.document.methods.${method}`) : '',
+    ]),
+  );
+}
+
+function renderActivity({ t, formatter }: DocumentContext, { activityDays }: PatientRecord) {
+  const lines = sortByKey(activityDays, ({ date }) => date).map(({ date, activeKcal }) => {
+    const energy = t('plans.kcal', { kcal: formatter.formatNumber(activeKcal) });
+    return html`<p>${joinCaption(formatter.formatDate(date, 'medium'), energy)}</p>`;
+  });
+  return lines.length > 0 ? [html`<div class="columns">${lines}</div>`] : [];
+}
+
+export function renderPatientRecord(context: DocumentContext, record: PatientRecord): Html {
+  const { t } = context;
+  const { patient } = record;
+  const sections = {
+    details: [renderDetails(context, record)],
+    assessments: sortAssessments(record.assessments).map(assessment =>
+      renderAssessment(context, assessment),
+    ),
+    plans: sortPlanVersions(record.plans).map(plan => renderPlan(context, plan)),
+    consultations: sortByKey(record.consultations, ({ startedAt }) => startedAt).map(consultation =>
+      renderConsultation(context, consultation),
+    ),
+    appointments: renderAppointments(context, record),
+    payments: renderPayments(context, record),
+    activity: renderActivity(context, record),
+  };
+  const title = joinCaption(patient.name, patient.archived && t('patients.fields.archived'));
+  return html`<h1>${title}</h1>
+    ${(Object.keys(sections) as (keyof typeof sections)[]).map(name =>
+      renderSection(t(`account.document.sections.${name}`), sections[name]),
+    )}`;
+}
