@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
+import { FormInviteCode, useInviteCodeSchema } from '../../components/companion/FormInviteCode';
+import { FormChoice } from '../../components/form/FormChoice';
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormSection } from '../../components/form/FormSection';
 import { FormEmail, FormPassword, FormText } from '../../components/form/FormText';
@@ -12,25 +14,29 @@ import { hasErrorCode } from '../../services/apiError';
 import { signUp } from '../../services/auth.service';
 import { LIMITS } from '../../types/generated/limits';
 
+const ROLES = ['nutritionist', 'patient'] as const;
+
 export function SignUpScreen() {
   const { t } = useTranslation();
   const session = useAccountSession();
   const { deviceLocale } = useAdapters();
   const { requiredText } = useValidators();
   const { email, newPassword, newPasswordHint } = useCredentialFields();
+  const inviteCode = useInviteCodeSchema();
   const form = useForm({
-    initialValues: { name: '', email: '', password: '' },
+    initialValues: { role: 'nutritionist', name: '', email: '', password: '', inviteCode: '' },
     schema: yup.object({
+      role: yup.string().oneOf(ROLES).required(),
       name: requiredText(LIMITS.SignUpRequest.name),
       email,
       password: newPassword,
+      inviteCode: yup.string().when('role', { is: 'patient', then: () => inviteCode }),
     }),
     async onSubmit(values) {
       try {
         const credentials = await signUp(session.http, {
           ...values,
-          role: 'nutritionist',
-          inviteCode: null,
+          inviteCode: values.role === 'patient' ? (values.inviteCode ?? null) : null,
           timeZone: deviceLocale.getTimeZone(),
           currency: deviceLocale.getCurrency(),
         });
@@ -38,6 +44,9 @@ export function SignUpScreen() {
       } catch (error) {
         if (hasErrorCode(error, 'email_taken')) {
           return { email: t('auth.emailTaken') };
+        }
+        if (hasErrorCode(error, 'invite_invalid')) {
+          return { inviteCode: t('invites.code.invalid') };
         }
         if (hasErrorCode(error, 'invalid') && error.fields.email) {
           return { email: t('validation.email') };
@@ -47,6 +56,8 @@ export function SignUpScreen() {
     },
   });
 
+  const isPatient = form.values.role === 'patient';
+  const roleOptions = ROLES.map(value => ({ value, label: t(`invites.role.${value}`) }));
   return (
     <FormScreen
       form={form}
@@ -55,6 +66,7 @@ export function SignUpScreen() {
       guardsEdits={false}
     >
       <FormSection title={t('auth.yourAccount')} icon="account-outline">
+        <FormChoice name="role" label={t('invites.role.label')} options={roleOptions} />
         <FormText name="name" label={t('auth.name')} autoComplete="name" autoCapitalize="words" />
         <FormEmail name="email" label={t('auth.email')} autoComplete="email" />
         <FormPassword
@@ -62,8 +74,9 @@ export function SignUpScreen() {
           label={t('auth.password')}
           hint={newPasswordHint}
           autoComplete="new-password"
-          isLast
+          isLast={!isPatient}
         />
+        {isPatient && <FormInviteCode />}
       </FormSection>
     </FormScreen>
   );
