@@ -25,7 +25,7 @@ export function TotalsSummary({ totals }: { totals: PaymentTotals | undefined })
             {formatTotal(received)}
           </AppText>
         </View>
-        <View accessible style={styles.outstanding}>
+        <View accessible style={!hasLargeText && styles.outstanding}>
           <AppText variant="caption" color="summarySecondaryText">
             {t('finance.outstanding')}
           </AppText>
@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
-  outstanding: { paddingBottom: 3 },
+  outstanding: { marginLeft: 'auto', paddingBottom: 3, alignItems: 'flex-end' },
 });

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing, tones } from '../../constants/theme';
 import { useFormatter } from '../../context/FormatterContext';
 import type { DayBlock } from '../../domain/dayLayout';
-import { getFirstName, getInitials, joinCaption } from '../../helpers/text';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { toWallClock } from '../../helpers/calendar';
+import { getFirstName, joinCaption } from '../../helpers/text';
 import { useRecordSyncState } from '../../hooks/useQueue';
 import { useRecord } from '../../hooks/useRecords';
 import { AppText } from '../AppText';
@@ -13,8 +13,6 @@ import { Touchable } from '../Touchable';
 import { STATUS_APPEARANCES, useAppointmentTexts } from './appointmentAppearance';
 
 const SYNC_ICONS = { waiting: 'cloud-upload-outline', failed: 'alert-circle-outline' } as const;
-/** The longest first name that fits a column of the week view. */
-const COMPACT_NAME_LENGTH = 5;
 
 interface Props {
   block: DayBlock;
@@ -28,9 +26,8 @@ export function AppointmentBlock({ block, minuteHeight, isCompact, onPress }: Pr
   const { appointment, startMinute, endMinute, columnIndex, columnCount } = block;
   const { status, type } = appointment;
   const { t } = useTranslation();
-  const { formatDayAndTime } = useFormatter();
+  const { timeZone, formatDay } = useFormatter();
   const { formatCaption } = useAppointmentTexts();
-  const hasLargeText = useHasLargeText();
   const name = useRecord('patients', appointment.patientId)?.name ?? '';
   const syncState = useRecordSyncState(appointment.id);
 
@@ -42,8 +39,8 @@ export function AppointmentBlock({ block, minuteHeight, isCompact, onPress }: Pr
   const syncText = syncState !== 'synced' && t(`sync.mark.${syncState}`);
   const statusText = t(`schedule.status.${status}`);
   const nameStyle = [{ color }, status === 'cancelled' && styles.cancelled];
-  const firstName = getFirstName(name);
-  const isNameShort = firstName.length <= COMPACT_NAME_LENGTH && columnCount === 1 && !hasLargeText;
+  const caption = joinCaption(formatCaption(appointment), syncText);
+  const dayText = formatDay(toWallClock(appointment.start, timeZone).date);
 
   return (
     <View
@@ -58,13 +55,13 @@ export function AppointmentBlock({ block, minuteHeight, isCompact, onPress }: Pr
       ]}
     >
       <Touchable
-        aria-label={joinCaption(name, formatDayAndTime(appointment.start), statusText, syncText)}
+        aria-label={joinCaption(name, caption, statusText, dayText)}
         onPress={() => onPress()}
         style={[styles.block, isCompact ? styles.compact : styles.wide, { backgroundColor: tint }]}
       >
         {isCompact ? (
           <AppText variant="smallLabel" numberOfLines={1} style={nameStyle}>
-            {isNameShort ? firstName : getInitials(name)}
+            {getFirstName(name)}
           </AppText>
         ) : (
           <View style={styles.texts}>
@@ -72,7 +69,7 @@ export function AppointmentBlock({ block, minuteHeight, isCompact, onPress }: Pr
               {name}
             </AppText>
             <AppText variant="small" numberOfLines={1} style={{ color }}>
-              {joinCaption(formatCaption(appointment), syncText)}
+              {caption}
             </AppText>
           </View>
         )}

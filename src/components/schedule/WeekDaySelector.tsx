@@ -22,7 +22,7 @@ interface Props {
 
 export function WeekDaySelector({ days, selectedDate, onSelect, onSwipe }: Props) {
   const { t } = useTranslation();
-  const { today, formatDate, formatDay } = useFormatter();
+  const { today, formatDate } = useFormatter();
   const hasLargeText = useHasLargeText();
   return (
     <SwipeArea onSwipe={onSwipe} style={selectedDate ? styles.selector : styles.columnHeads}>
@@ -34,7 +34,8 @@ export function WeekDaySelector({ days, selectedDate, onSelect, onSwipe }: Props
           <Touchable
             key={date}
             aria-label={joinCaption(
-              formatDay(date),
+              formatDate(date, 'weekday'),
+              date === today && t('common.today'),
               count > 0 && t('schedule.appointmentCount', { count }),
               isSelected && t('schedule.selected'),
             )}

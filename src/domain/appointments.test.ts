@@ -1,0 +1,50 @@
+import { buildAppointment } from '../../tests/builders';
+import { findFreeStart, findNextAppointment, findOverlappingAppointment } from './appointments';
+
+const getInstant = (time: string) => `2027-01-11T${time}:00.000Z`;
+const booked = buildAppointment({ start: getInstant('10:00'), durationMin: 60 });
+
+describe('findOverlappingAppointment', () => {
+  test.each([
+    ['10:30', 60],
+    ['09:30', 31],
+    ['10:15', 15],
+    ['09:00', 180],
+  ])('%s for %i minutes overlaps 10:00 to 11:00', (time, durationMin) => {
+    expect(findOverlappingAppointment([booked], { start: getInstant(time), durationMin })).toBe(
+      booked,
+    );
+  });
+
+  test.each(['09:00', '11:00'])('the adjacent hour at %s is free', time => {
+    const slot = { start: getInstant(time), durationMin: 60 };
+    expect(findOverlappingAppointment([booked], slot)).toBeUndefined();
+  });
+
+  test.each(['cancelled', 'noShow'] as const)('status %s frees the slot', status => {
+    expect(findOverlappingAppointment([{ ...booked, status }], booked)).toBeUndefined();
+  });
+});
+
+test('the next free start skips a gap that is too short', () => {
+  const later = buildAppointment({ start: getInstant('11:30'), durationMin: 30 });
+  const slot = { start: getInstant('10:30'), durationMin: 60 };
+  expect(findFreeStart([later, booked], slot)).toBe(getInstant('12:00'));
+});
+
+describe('findNextAppointment', () => {
+  const later = buildAppointment({ start: getInstant('14:00') });
+
+  test('an appointment in progress is next', () => {
+    expect(findNextAppointment([later, booked], Date.parse(getInstant('10:59')))).toBe(booked);
+  });
+
+  test('an ended appointment is skipped', () => {
+    expect(findNextAppointment([later, booked], Date.parse(getInstant('11:00')))).toBe(later);
+  });
+
+  test.each(['attended', 'noShow', 'cancelled'] as const)('status %s is skipped', status => {
+    const now = Date.parse(getInstant('09:00'));
+    expect(findNextAppointment([later, { ...booked, status }], now)).toBe(later);
+  });
+});
