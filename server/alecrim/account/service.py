@@ -7,9 +7,9 @@ from alecrim.auth.models import DeletedUser, User
 from alecrim.auth.tokens import Principal, get_device_session
 from alecrim.consultations.audio_store import delete_audio_after_commit
 from alecrim.database import notify_after_commit
+from alecrim.invites.service import find_linked_patient, unlink_account
 from alecrim.patients.models import PatientModel
-from alecrim.patients.service import PATIENTS
-from alecrim.records.service import delete_record, publish_record
+from alecrim.records.service import delete_record
 
 
 def get_signed_in_user(session: Session, principal: Principal) -> User:
@@ -22,11 +22,10 @@ def withdraw_from_practice(session: Session, user: User) -> None:
 
     The rest of the clinical record belongs to the nutritionist, and stays.
     """
-    patient = session.scalar(select(PatientModel).filter_by(linked_user_id=user.id))
+    patient = find_linked_patient(session, user.id)
     if patient is None:
         return
-    patient.linked_user_id = None
-    publish_record(session, PATIENTS, patient)
+    unlink_account(session, patient)
     for day in session.scalars(select(ActivityDayModel).filter_by(patient_id=patient.id)).all():
         delete_record(session, ACTIVITY_DAYS, day)
 

@@ -27,8 +27,8 @@ function DiagonalEdge() {
       style={styles.edge}
       aria-hidden
     >
-      <Path d="M0 0H390L0 48Z" fill={colors.primary} />
-      <Path d="M0 47L390 -1V15L0 63Z" fill={colors.primaryOutline} />
+      <Path d="M0 0H390V3L0 49Z" fill={colors.primary} />
+      <Path d="M0 48L390 2V17L0 63Z" fill={colors.primaryOutline} />
     </Svg>
   );
 }

@@ -80,22 +80,22 @@ function renderConsultation({ t, formatter }: DocumentContext, consultation: Con
   const duration = `${formatter.formatNumber(Math.ceil(durationSec / 60))} ${t('units.min')}`;
   return html`<h3>${formatInstant(formatter, startedAt)}</h3>
     ${renderFacts([
-      [t('account.document.consent'), consentedAt && formatInstant(formatter, consentedAt)],
-      [t('account.document.duration'), durationSec > 0 && duration],
-      [t('account.document.summary'), summary],
-      [t('account.document.transcript'), transcript],
+      [t('consultations.fields.consentedAt'), consentedAt && formatInstant(formatter, consentedAt)],
+      [t('schedule.fields.durationMin'), durationSec > 0 && duration],
+      [t('consultations.fields.summary'), summary],
+      [t('consultations.fields.transcript'), transcript],
     ])}`;
 }
 
 function renderAppointments({ t, formatter }: DocumentContext, { appointments }: PatientRecord) {
-  const columns = ['date', 'duration', 'type', 'status', 'price'] as const;
+  const columns = ['start', 'durationMin', 'type', 'status', 'price'] as const;
   return renderTable(
-    columns.map(column => t(`account.document.${column}`)),
+    columns.map(column => t(`schedule.fields.${column}`)),
     sortByKey(appointments, ({ start }) => start).map(appointment => [
       formatInstant(formatter, appointment.start),
       `${formatter.formatNumber(appointment.durationMin)} ${t('units.min')}`,
-      t(`account.document.types.${appointment.type}`),
-      t(`account.document.statuses.${appointment.status}`),
+      t(`schedule.type.${appointment.type}`),
+      t(`schedule.status.${appointment.status}`),
       formatter.formatMoney(appointment.price),
     ]),
   );
@@ -104,12 +104,12 @@ function renderAppointments({ t, formatter }: DocumentContext, { appointments }:
 function renderPayments({ t, formatter }: DocumentContext, { payments }: PatientRecord) {
   const columns = ['dueDate', 'amount', 'paidDate', 'method'] as const;
   return renderTable(
-    columns.map(column => t(`account.document.${column}`)),
+    columns.map(column => t(`finance.fields.${column}`)),
     sortByKey(payments, ({ dueDate }) => dueDate).map(({ dueDate, amount, paidDate, method }) => [
       formatter.formatDate(dueDate, 'medium'),
       formatter.formatMoney(amount),
-      paidDate ? formatter.formatDate(paidDate, 'medium') : t('account.document.unpaid'),
-      method ? t(`account.document.methods.${method}`) : '',
+      paidDate ? formatter.formatDate(paidDate, 'medium') : t('finance.form.unpaid'),
+      method ? t(`finance.method.${method}`) : '',
     ]),
   );
 }
