@@ -8,7 +8,9 @@ from contextlib import contextmanager
 from sqlalchemy import Connection, create_engine, event
 from sqlalchemy.orm import Session
 
+from alecrim.auth.models import User
 from alecrim.compaction import Compactor
+from alecrim.records.models import RecordModel
 from alecrim.settings import Settings
 
 BUSY_TIMEOUT_MILLISECONDS = 8000
@@ -40,12 +42,13 @@ def notify_after_commit(session: Session, user_id: str) -> None:
 
 
 class WriteSession(Session):
-    has_deleted_rows = False
+    has_deleted_user_data = False
 
 
 @event.listens_for(WriteSession, "persistent_to_deleted")
-def record_deletion(session: WriteSession, _row: object) -> None:
-    session.has_deleted_rows = True
+def record_deletion(session: WriteSession, row: object) -> None:
+    if isinstance(row, RecordModel | User):
+        session.has_deleted_user_data = True
 
 
 class Database:
@@ -83,5 +86,5 @@ class Database:
             callback()
         for user_id in session.info["notified_user_ids"]:
             self._publish_change(user_id)
-        if session.has_deleted_rows:
+        if session.has_deleted_user_data:
             self.compactor.erase_deleted_text()
