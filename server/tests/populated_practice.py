@@ -2,19 +2,23 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime
-from pathlib import Path
 
 from fastapi.testclient import TestClient
+from sqlalchemy import select
 
 from alecrim.auth.models import User
 from alecrim.auth.reset_service import create_reset_token
+from alecrim.transcription.models import TranscriptionJob
 from tests.builders import (
     PATIENT_RECORD_BUILDERS,
     PRACTICE_RECORD_BUILDERS,
+    build_consultation,
     create_id,
     create_patient,
+    create_record,
     sign_up,
 )
+from tests.transcription_support import upload_audio
 
 
 @dataclass
@@ -24,7 +28,8 @@ class PopulatedPractice:
     patient_id: str
     # The id of one record for each path.
     record_ids: dict[str, str]
-    audio_path: Path
+    # The ids of the patient and of every row that depends on the patient.
+    patient_row_ids: list[str]
 
 
 def populate_practice(app, marker="clinical text"):
@@ -49,13 +54,19 @@ def populate_practice(app, marker="clinical text"):
     reading = {"activeKcal": 450, "source": "Watch", "syncedAt": now.isoformat()}
     patient_account.put(f"/activity/{now.date()}", json=reading).raise_for_status()
 
-    services = app.state.services
-    with services.database.begin_write() as session:
+    recording = build_consultation(patient_id, consentedAt="2027-01-11T13:00:00Z")
+    consultation = create_record(nutritionist, "consultations", recording)
+    upload_audio(nutritionist, consultation).raise_for_status()
+    with app.state.services.database.begin_write() as session:
         create_reset_token(session, session.get_one(User, owner_id))
-    audio_directory = services.settings.audio_directory / owner_id / patient_id
-    audio_path = audio_directory / record_ids["consultations"] / "segment"
-    audio_path.parent.mkdir(parents=True)
-    audio_path.write_bytes(b"audio")
+        job_query = select(TranscriptionJob.id).filter_by(consultation_id=consultation["id"])
+        job_id = session.scalars(job_query).one()
+
+    patient_row_ids = [record_ids[path] for path in PATIENT_RECORD_BUILDERS]
     return PopulatedPractice(
-        nutritionist, patient_account, patient_id, record_ids | {"patients": patient_id}, audio_path
+        nutritionist=nutritionist,
+        patient_account=patient_account,
+        patient_id=patient_id,
+        record_ids=record_ids | {"patients": patient_id},
+        patient_row_ids=[*patient_row_ids, patient_id, consultation["id"], job_id],
     )

@@ -5,13 +5,13 @@ import pytest
 import redis
 from sqlalchemy import select
 
-from alecrim import compaction
 from alecrim.backup import get_database_path, open_database
 from alecrim.columns import Base
 from alecrim.patients.models import PatientModel
 from alecrim.sync.notifications import get_channel_name
 from tests.builders import PASSWORD, build_patient, create_id, create_patient, sign_up
 from tests.populated_practice import populate_practice
+from tests.transcription_support import list_audio_files
 
 MARKER = "Quitéria Zaffarano"
 # Every other table must have a row that names the practice, so a new table fails the first test.
@@ -59,7 +59,9 @@ def read_database_files(settings):
 
 
 def test_the_populated_practice_has_a_row_in_every_owned_table(services, practice):
-    table_names = set(find_rows(services, get_user_id(practice.nutritionist)))
+    user_id = get_user_id(practice.nutritionist)
+
+    table_names = set(find_rows(services, user_id, *practice.patient_row_ids))
 
     assert table_names == set(Base.metadata.tables) - TABLES_WITHOUT_OWNER
 
@@ -67,7 +69,7 @@ def test_the_populated_practice_has_a_row_in_every_owned_table(services, practic
 def test_a_deleted_patient_leaves_only_a_tombstone(services, practice):
     delete_patient(practice)
 
-    rows = find_rows(services, practice.patient_id, practice.record_ids["plans"], MARKER)
+    rows = find_rows(services, MARKER, *practice.patient_row_ids)
 
     assert list(rows) == ["changes"]
     assert [(row["resource"], row["is_deleted"]) for row in rows["changes"]] == [("patients", True)]
@@ -78,7 +80,7 @@ def test_a_deleted_practice_leaves_only_a_tombstone(services, practice):
 
     delete_practice(practice)
 
-    rows = find_rows(services, user["id"], user["email"], MARKER, *practice.record_ids.values())
+    rows = find_rows(services, user["id"], user["email"], MARKER, *practice.patient_row_ids)
     assert rows == {"deleted_users": [{"id": user["id"]}]}
 
 
@@ -119,10 +121,12 @@ def test_the_feed_reports_that_a_patient_deleted_their_account(practice):
 
 @pytest.mark.parametrize("delete_data", [delete_patient, delete_practice])
 class TestEitherDeletion:
-    def test_removes_the_audio(self, practice, delete_data):
+    def test_removes_the_audio(self, settings, practice, delete_data):
+        assert list_audio_files(settings)
+
         delete_data(practice)
 
-        assert not practice.audio_path.parent.parent.exists()
+        assert not list_audio_files(settings)
 
     def test_removes_the_text_from_the_database_and_its_wal(self, settings, practice, delete_data):
         assert MARKER.encode() in read_database_files(settings)
@@ -145,9 +149,7 @@ class TestEitherDeletion:
 def timers(monkeypatch):
     """The scheduled compactions, which run only when the test calls their function."""
     started_timers = []
-    timer_class = type("RecordedTimer", (threading.Timer,), {})
-    timer_class.start = lambda timer: started_timers.append(timer)
-    monkeypatch.setattr(compaction.threading, "Timer", timer_class)
+    monkeypatch.setattr(threading.Timer, "start", lambda timer: started_timers.append(timer))
     return started_timers
 
 

@@ -11,6 +11,7 @@ from hypothesis import strategies as st
 
 from tests.populated_practice import populate_practice
 from tests.schema_strategies import SchemaStrategies, corrupt_value
+from tests.transcription_support import create_recorded_consultation
 
 DOCUMENT = json.loads((Path(__file__).parent.parent / "openapi.json").read_text())
 ROUTES = [(method, path) for path, item in DOCUMENT["paths"].items() for method in item]
@@ -28,7 +29,7 @@ def encode_text(value):
 def encode_multipart(fields, schema):
     parts = []
     for name, values in fields.items():
-        is_file = "octet-stream" in json.dumps(schema["properties"].get(name))
+        is_file = '"binary"' in json.dumps(schema["properties"].get(name))
         suffix = '; filename="upload.csv"' if is_file else ""
         header = f'--boundary\r\nContent-Disposition: form-data; name="{name}"{suffix}\r\n\r\n'
         for value in values if isinstance(values, list) else [values]:
@@ -102,6 +103,8 @@ def test_no_request_causes_a_server_fault(app, method, path):
         "patient_id": practice.patient_id,
         "appointmentId": practice.record_ids["appointments"],
     }
+    if path.endswith("/audio"):
+        known_ids_by_name["id"] = create_recorded_consultation(client)["id"]
     strategies = SchemaStrategies(DOCUMENT, known_ids_by_name)
     requests = generate_requests(strategies, path, DOCUMENT["paths"][path][method])
     example_counts = {"generated": EXAMPLE_COUNT // 2, "malformed": EXAMPLE_COUNT, "unparsable": 6}

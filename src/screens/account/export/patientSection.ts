@@ -1,7 +1,6 @@
 /** One patient's whole record, oldest first within each section. */
 import { calculateBmi } from '../../../domain/anthropometry';
 import { sortAssessments } from '../../../domain/assessmentOrder';
-import { RECORDED_MEASURES } from '../../../domain/bodyMeasures';
 import { sortPlanVersions } from '../../../domain/planVersions';
 import { html, type Html } from '../../../helpers/html';
 import { joinCaption } from '../../../helpers/text';
@@ -28,6 +27,7 @@ const MEASURE_UNITS = {
   bodyFatPct: 'percent',
   leanMassKg: 'kg',
 } as const;
+const MEASURES = Object.keys(MEASURE_UNITS) as (keyof typeof MEASURE_UNITS)[];
 
 function renderDetails({ t, formatter }: DocumentContext, { patient }: PatientRecord): Html {
   return renderFacts([
@@ -60,7 +60,7 @@ function describeSkinfolds({ t, formatter }: DocumentContext, { skinfolds }: Ass
 
 function renderAssessment(context: DocumentContext, assessment: Assessment): Html {
   const { t, formatter } = context;
-  const measures = RECORDED_MEASURES.map(measure => {
+  const measures = MEASURES.map(measure => {
     const value = assessment[measure];
     const unit = t(`units.${MEASURE_UNITS[measure]}`);
     const text = value === null ? null : `${formatter.formatDecimal(value, 2)} ${unit}`;
