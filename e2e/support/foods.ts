@@ -10,7 +10,7 @@ Pão de queijo;363;ver rótulo;34,2;24,6
 `;
 
 export async function openFoods(phone: Phone) {
-  await phone.tap(new RegExp(`^(Foods|${phone.t('foods.title')})$`));
+  await phone.tap(phone.t('home.foods'));
 }
 
 export async function chooseFile(phone: Phone, name: string, content: string | Buffer) {

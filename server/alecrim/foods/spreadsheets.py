@@ -12,7 +12,7 @@ import charset_normalizer
 import openpyxl
 import xlrd
 
-from alecrim.foods.cells import clean_cell, parse_number
+from alecrim.foods.cells import clean_cell, parse_amount
 from alecrim.foods.import_schemas import MAXIMUM_COLUMN_COUNT, MAXIMUM_ROW_COUNT
 
 XLSX_SIGNATURE = b"PK"
@@ -72,7 +72,7 @@ def split_records(text: str, delimiter: str) -> Iterator[list[str]]:
 
 def count_numeric_cells(sample: str, delimiter: str) -> int:
     cells = (cell for record in split_records(sample, delimiter) for cell in record)
-    return sum(parse_number(cell.strip()) is not None for cell in cells)
+    return sum(parse_amount(cell.strip()) is not None for cell in cells)
 
 
 def read_delimited_text(content: bytes) -> Iterator[Sheet]:
