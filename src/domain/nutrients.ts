@@ -16,31 +16,55 @@ export interface NutrientTotals extends Record<Nutrient, number> {
   energyShares: Record<Macro, number>;
 }
 
-function sumNutrient(portions: readonly Portion[], nutrient: Nutrient): Big {
-  return sumDecimals(
-    portions.map(portion => new Big(portion.grams).times(portion[`${nutrient}100`])),
-  ).times(0.01);
-}
+type ExactSums = Record<Nutrient, Big>;
 
-function mapMacros<Value>(getValue: (macro: Macro) => Value): Record<Macro, Value> {
+export function mapMacros<Value>(getValue: (macro: Macro) => Value): Record<Macro, Value> {
   return { protein: getValue('protein'), carb: getValue('carb'), fat: getValue('fat') };
 }
 
-export function calculateTotals(portions: readonly Portion[]): NutrientTotals {
-  const grams = mapMacros(macro => sumNutrient(portions, macro));
-  const energy = mapMacros(macro => grams[macro].times(KCAL_PER_GRAM[macro]));
+function mapNutrients(getValue: (nutrient: Nutrient) => Big): ExactSums {
+  return { kcal: getValue('kcal'), ...mapMacros(getValue) };
+}
+
+function addSums(sums: readonly ExactSums[]): ExactSums {
+  return mapNutrients(nutrient => sumDecimals(sums.map(sum => sum[nutrient])));
+}
+
+/** Portions and their lists are immutable, so an edit recalculates only what it replaced. */
+function memoizeSums<Key extends object>(calculateSums: (key: Key) => ExactSums) {
+  const cache = new WeakMap<Key, ExactSums>();
+  return (key: Key) => {
+    const sums = cache.get(key) ?? calculateSums(key);
+    cache.set(key, sums);
+    return sums;
+  };
+}
+
+const sumPortion = memoizeSums((portion: Portion) =>
+  mapNutrients(nutrient => new Big(portion.grams).times(portion[`${nutrient}100`]).times(0.01)),
+);
+const sumPortions = memoizeSums((portions: readonly Portion[]) =>
+  addSums(portions.map(sumPortion)),
+);
+
+function roundSums(sums: ExactSums): NutrientTotals {
+  const energy = mapMacros(macro => sums[macro].times(KCAL_PER_GRAM[macro]));
   const macroEnergy = sumDecimals(Object.values(energy));
   return {
-    kcal: roundHalfUp(sumNutrient(portions, 'kcal')),
-    ...mapMacros(macro => roundHalfUp(grams[macro], 1)),
+    kcal: roundHalfUp(sums.kcal),
+    ...mapMacros(macro => roundHalfUp(sums[macro], 1)),
     energyShares: mapMacros(macro =>
       macroEnergy.eq(0) ? 0 : roundHalfUp(energy[macro].times(100).div(macroEnergy)),
     ),
   };
 }
 
+export function calculateTotals(portions: readonly Portion[]): NutrientTotals {
+  return roundSums(sumPortions(portions));
+}
+
 export function calculateDayTotals(
   meals: readonly { items: readonly Portion[] }[],
 ): NutrientTotals {
-  return calculateTotals(meals.flatMap(meal => meal.items));
+  return roundSums(addSums(meals.map(meal => sumPortions(meal.items))));
 }

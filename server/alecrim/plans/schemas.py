@@ -1,6 +1,6 @@
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from alecrim.foods.schemas import HouseholdMeasure, NutrientsPer100
 from alecrim.records.schemas import RecordMetadata
@@ -39,6 +39,13 @@ class MacroTargets(ApiModel):
     protein: MacroAmount | None = None
     carb: MacroAmount | None = None
     fat: MacroAmount | None = None
+
+    @model_validator(mode="after")
+    def check_percent_sum(self) -> Self:
+        total = sum(amount or 0 for amount in (self.protein, self.carb, self.fat))
+        if self.unit == "percent" and round(total, 6) > 100:
+            raise ValueError(f"protein, carb and fat sum to {total} percent; the maximum is 100")
+        return self
 
 
 class PlanTemplateValues(ApiModel):

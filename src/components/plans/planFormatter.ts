@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../context/FormatterContext';
-import { describeMeasureCount } from '../../domain/measureCount';
+import { describeMeasureCount } from '../../domain/plans/measureCount';
 import type { NutrientTotals } from '../../domain/nutrients';
 import type { Formatter } from '../../helpers/formatter';
 import type { FoodPortion } from '../../types/records';

@@ -1,5 +1,5 @@
 /** Expresses grams as a count of a household measure: `½ cup`, `2 slices`, `3 fatias`. */
-import type { HouseholdMeasure } from '../types/records';
+import type { HouseholdMeasure } from '../../types/records';
 
 const QUARTER_SYMBOLS = ['', '¼', '½', '¾'];
 /** A count whose weight is further than this from the real grams is marked as approximate. */
