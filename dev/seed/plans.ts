@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { Food, Meal, MealItem } from '../../src/types/records';
+import { addSubstitution } from '../../src/domain/plans/substitutions';
+import type { Food, FoodPortion, Meal, MealItem } from '../../src/types/records';
 import type { DemoPractice } from './index';
 
 // Name; kcal, protein, carbohydrate and fat per 100 g; a household measure and its grams.
@@ -21,46 +22,58 @@ const FOODS = {
 
 type FoodKey = keyof typeof FOODS;
 
-const MEALS: [name: string, time: string, gramsByFood: Partial<Record<FoodKey, number>>][] = [
+export type MealRow = [name: string, time: string, gramsByFood: Partial<Record<FoodKey, number>>];
+
+const MEALS: MealRow[] = [
   ['Breakfast', '07:30', { egg: 100, oats: 40, banana: 118 }],
   ['Lunch', '12:30', { rice: 195, beans: 86, chicken: 120, oil: 13 }],
   ['Afternoon snack', '16:00', { apple: 180, almonds: 25 }],
   ['Dinner', '19:30', { salmon: 120, potato: 150, broccoli: 150 }],
 ];
 
-function buildItem(food: Food, grams: number): MealItem {
+const SUBSTITUTES: Partial<Record<FoodKey, FoodKey[]>> = {
+  oats: ['potato'],
+  rice: ['potato'],
+  chicken: ['salmon', 'egg'],
+};
+
+function buildPortion(foods: Food[], key: FoodKey, grams: number): FoodPortion {
+  const food = foods.find(({ name }) => name === FOODS[key][0]) as Food;
   const { id: foodId, name: foodName, kcal100, protein100, carb100, fat100, measures } = food;
   const snapshot = { foodId, foodName, kcal100, protein100, carb100, fat100 };
-  return {
-    ...snapshot,
+  return { ...snapshot, grams, measure: measures[0] ?? null };
+}
+
+function buildItem(foods: Food[], key: FoodKey, grams: number): MealItem {
+  const portion = buildPortion(foods, key, grams);
+  const item: MealItem = { ...portion, id: randomUUID(), isLocked: false, substitutions: [] };
+  return (SUBSTITUTES[key] ?? [])
+    .map(substituteKey => buildPortion(foods, substituteKey, grams))
+    .reduce(addSubstitution, item);
+}
+
+/** `foods` are the records that `seedPlans` created. */
+export function buildDemoMeals(foods: Food[], rows: MealRow[]): Meal[] {
+  return rows.map(([name, time, gramsByFood]) => ({
     id: randomUUID(),
-    grams,
-    measure: measures[0] ?? null,
-    isLocked: false,
-    substitutions: [],
-  };
+    name,
+    time,
+    instructions: name === 'Lunch' ? 'Fill half the plate with salad.' : '',
+    items: Object.entries(gramsByFood).map(([key, grams]) =>
+      buildItem(foods, key as FoodKey, grams),
+    ),
+  }));
 }
 
 export async function seedPlans({ api, patients, getDate }: DemoPractice): Promise<void> {
-  const foods = new Map<string, Food>();
-  for (const [key, row] of Object.entries(FOODS)) {
+  const foods: Food[] = [];
+  for (const row of Object.values(FOODS)) {
     const [name, kcal100, protein100, carb100, fat100, measureName, grams] = row;
     const measures = [{ name: measureName, grams }];
-    foods.set(
-      key,
+    foods.push(
       await api.saveRecord('foods', { name, kcal100, protein100, carb100, fat100, measures }),
     );
   }
-  const buildMeals = (count: number): Meal[] =>
-    MEALS.slice(0, count).map(([name, time, gramsByFood]) => ({
-      id: randomUUID(),
-      name,
-      time,
-      instructions: name === 'Lunch' ? 'Fill half the plate with salad.' : '',
-      items: Object.entries(gramsByFood).map(([key, grams]) =>
-        buildItem(foods.get(key) as Food, grams),
-      ),
-    }));
 
   // Patient, name, start offset, kcal target, active-energy target, meal count.
   const rows = [
@@ -77,7 +90,7 @@ export async function seedPlans({ api, patients, getDate }: DemoPractice): Promi
       kcalTarget,
       activeKcalTarget,
       instructions: 'Drink two litres of water through the day.',
-      meals: buildMeals(mealCount),
+      meals: buildDemoMeals(foods, MEALS.slice(0, mealCount)),
     });
   }
 }

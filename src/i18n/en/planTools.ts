@@ -1,4 +1,5 @@
 export const planTools = {
+  backToPlan: 'Back to the plan',
   fit: {
     title: 'Fit to target',
     subtitle: 'Between half and double of each unlocked amount',
@@ -24,6 +25,7 @@ export const planTools = {
     save: 'Save as template',
     name: 'Template name',
     saveHint: 'Keeps the meals, targets and instructions. Leave out anything personal.',
+    needsDetails: 'Complete the plan details first',
     submit: 'Save template',
     saved: 'Template saved',
     delete: 'Delete {{name}}',
@@ -42,9 +44,9 @@ export const planTools = {
   },
   pdf: {
     share: 'Share PDF',
-    patient: 'Patient',
+    activeTarget: 'Daily activity goal: {{kcal}} kcal of active energy',
     energy: 'Daily energy',
     carb: 'Carbohydrate',
-    allergies: 'Allergies and restrictions',
+    allergies: 'Allergies and restrictions:',
   },
 };

@@ -41,8 +41,6 @@ export const plans = {
     saved: 'Plan saved as version {{version}}',
     unchanged: 'Nothing changed, so no new version was created',
     needsFood: 'Add at least one food first',
-    emptyTitle: 'No meals yet',
-    emptyMessage: 'Start from something you have already written, or add the first meal.',
   },
   draft: {
     restored: 'Your unsaved draft was restored.',
@@ -126,6 +124,7 @@ export const plans = {
     active: 'Active',
     readOnly: 'Read-only',
     replaced: 'Version {{version}} is the active plan.',
+    noMeals: 'This version has targets but no meals.',
     since: 'From {{date}}',
   },
 };

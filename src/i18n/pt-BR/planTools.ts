@@ -1,6 +1,7 @@
 import type * as en from '../en/planTools';
 
 export const planTools: typeof en.planTools = {
+  backToPlan: 'Voltar ao plano',
   fit: {
     title: 'Ajustar à meta',
     subtitle: 'Entre a metade e o dobro de cada quantidade destravada',
@@ -27,6 +28,7 @@ export const planTools: typeof en.planTools = {
     save: 'Salvar como modelo',
     name: 'Nome do modelo',
     saveHint: 'Guarda refeições, metas e orientações. Deixe de fora o que for pessoal.',
+    needsDetails: 'Complete os dados do plano antes',
     submit: 'Salvar modelo',
     saved: 'Modelo salvo',
     delete: 'Excluir {{name}}',
@@ -45,9 +47,9 @@ export const planTools: typeof en.planTools = {
   },
   pdf: {
     share: 'Enviar PDF',
-    patient: 'Paciente',
+    activeTarget: 'Meta diária de atividade: {{kcal}} kcal de energia ativa',
     energy: 'Energia diária',
     carb: 'Carboidrato',
-    allergies: 'Alergias e restrições',
+    allergies: 'Alergias e restrições:',
   },
 };

@@ -43,8 +43,6 @@ export const plans: typeof en.plans = {
     saved: 'Plano salvo como versão {{version}}',
     unchanged: 'Nada mudou, então nenhuma versão foi criada',
     needsFood: 'Adicione pelo menos um alimento antes',
-    emptyTitle: 'Nenhuma refeição ainda',
-    emptyMessage: 'Comece por algo que você já montou ou adicione a primeira refeição.',
   },
   draft: {
     restored: 'Seu rascunho não salvo foi recuperado.',
@@ -117,8 +115,8 @@ export const plans: typeof en.plans = {
     remove: 'Remover {{name}}',
   },
   actions: {
-    moveUp: 'Mover para cima',
-    moveDown: 'Mover para baixo',
+    moveUp: 'Subir',
+    moveDown: 'Descer',
     duplicate: 'Duplicar',
     remove: 'Remover',
     removed: 'Você removeu {{name}}',
@@ -128,6 +126,7 @@ export const plans: typeof en.plans = {
     active: 'Ativo',
     readOnly: 'Somente leitura',
     replaced: 'A versão {{version}} é o plano ativo.',
+    noMeals: 'Esta versão tem metas, mas nenhuma refeição.',
     since: 'Desde {{date}}',
   },
 };

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { RowGroup } from '../../../components/Card';
+import { IconDisc } from '../../../components/Disc';
+import { ListRow } from '../../../components/ListRow';
+import type { MealEditor } from './mealEditor';
+
+/** The shortcuts of a plan that has no meals yet. */
+export function StartOptions({ editor }: { editor: MealEditor }) {
+  const { t } = useTranslation();
+  const hasMeals = useStore(editor.state, state => state.meals.length > 0);
+  return hasMeals ? null : (
+    <RowGroup>
+      <ListRow
+        hasChevron
+        title={t('planTools.templates.start')}
+        leading={<IconDisc icon="file-document-multiple-outline" size={34} />}
+        onPress={() => editor.openSheet({ kind: 'templates' })}
+      />
+      <ListRow
+        hasChevron
+        title={t('planTools.copy.start')}
+        caption={t('planTools.copy.caption')}
+        leading={<IconDisc icon="account-arrow-right-outline" size={34} />}
+        onPress={() => editor.openSheet({ kind: 'copyPlan' })}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { MenuSheet } from '../../../components/MenuSheet';
+import { getMealIcon } from '../../../components/plans/MealHeading';
+import { createMeal, positionMealByTime } from '../../../domain/plans/mealEdits';
+import type { Meal } from '../../../types/records';
+import type { MealEditor } from '../editor/mealEditor';
+
+const PRESETS = [
+  ['breakfast', '07:30'],
+  ['morningSnack', '10:00'],
+  ['lunch', '12:30'],
+  ['afternoonSnack', '16:00'],
+  ['dinner', '19:30'],
+  ['supper', '21:30'],
+] as const;
+const DEFAULT_TIME = '12:00';
+
+export function AddMealSheet({ editor }: { editor: MealEditor }) {
+  const { t } = useTranslation();
+  const addMeal = (meal: Meal) => editor.updateMeals(meals => positionMealByTime(meals, meal));
+
+  function addCustomMeal() {
+    const meal = createMeal(t('plans.meal.defaultName'), DEFAULT_TIME);
+    addMeal(meal);
+    editor.openSheet({ kind: 'meal', mealId: meal.id });
+  }
+
+  const presetActions = PRESETS.map(([key, time]) => {
+    const name = t(`plans.meal.presets.${key}`);
+    return {
+      label: name,
+      caption: time,
+      icon: getMealIcon(time),
+      onPress: () => addMeal(createMeal(name, time)),
+    };
+  });
+  return (
+    <MenuSheet
+      title={t('plans.meal.add')}
+      onClose={() => editor.closeSheet()}
+      actions={[
+        ...presetActions,
+        {
+          label: t('plans.meal.other'),
+          caption: t('plans.meal.otherCaption'),
+          icon: 'pencil-outline',
+          onPress: addCustomMeal,
+        },
+      ]}
+    />
+  );
+}
