@@ -52,7 +52,10 @@ test('two values on one date are two points in the middle of a padded axis', () 
     [0, 73],
     [0, 72],
   ]);
-  const [start, end] = buildSpan(30).points;
+  const [start, end] = buildLayout([
+    [0, 73],
+    [30, 72],
+  ]).points;
   expect(points.map(({ x }) => x)).toEqual([(start.x + end.x) / 2, (start.x + end.x) / 2]);
   expect(points[0].y).toBeLessThan(points[1].y);
 });

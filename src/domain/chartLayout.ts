@@ -13,7 +13,7 @@ const MINIMUM_VALUE_SPAN = 2;
 /** From this span on, a month's name without its year is ambiguous. */
 const YEAR_LABEL_SPAN = 330 * MILLISECONDS_PER_DAY;
 const DATE_TICK_COUNT = 5;
-const VALUE_TICK_COUNT = 4;
+const VALUE_TICK_COUNT = 3;
 /** The mean width of a character, as a fraction of the font size. */
 const CHARACTER_WIDTH = 0.58;
 const LABEL_GAP = 8;

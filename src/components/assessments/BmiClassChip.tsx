@@ -1,6 +1,7 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import type { Tone } from '../../constants/theme';
-import type { BmiClass } from '../../domain/anthropometry';
+import { classifyBmi, LIPSCHITZ_AGE, type BmiClass } from '../../domain/anthropometry';
 import { Chip } from '../Chip';
 
 const TONES: Record<BmiClass, Tone> = {
@@ -15,7 +16,15 @@ const TONES: Record<BmiClass, Tone> = {
   obesity3: 'danger',
 };
 
-export function BmiClassChip({ bmiClass }: { bmiClass: BmiClass }) {
+/** Names the Lipschitz scale where it applies, since its classes differ from the familiar ones. */
+export function formatBmiClass(t: TFunction, bmiClass: BmiClass, age: number): string {
+  const label = t(`assessments.bmiClass.${bmiClass}`);
+  return age >= LIPSCHITZ_AGE ? t('assessments.lipschitzClass', { bmiClass: label }) : label;
+}
+
+/** Renders nothing at an age that has no BMI classes. */
+export function BmiClassChip({ bmi, age }: { bmi: number; age: number }) {
   const { t } = useTranslation();
-  return <Chip label={t(`assessments.bmiClass.${bmiClass}`)} tone={TONES[bmiClass]} />;
+  const bmiClass = classifyBmi(bmi, age);
+  return bmiClass && <Chip label={formatBmiClass(t, bmiClass, age)} tone={TONES[bmiClass]} />;
 }

@@ -34,10 +34,11 @@ export const assessments = {
     obesity2: 'Obesity class II',
     obesity3: 'Obesity class III',
   },
+  lipschitzClass: '{{bmiClass}} (Lipschitz)',
   risk: {
     notIncreased: 'No increased risk',
     increased: 'Increased risk',
-    substantiallyIncreased: 'Substantially increased risk',
+    substantiallyIncreased: 'Much increased risk',
   },
   waistRisk: {
     increased: 'This waist indicates an increased metabolic risk (WHO).',
@@ -57,7 +58,6 @@ export const assessments = {
     noRiskCutoff: 'No published cut-off',
     needsWaistAndHip: 'Needs waist and hip',
     noBmiClass: 'No class under {{age}}',
-    lipschitzClass: '{{bmiClass}} (Lipschitz)',
     dateInFuture: 'Choose today or an earlier date',
     dateBeforeBirth: 'This is before the birth date',
     leanMassAboveWeight: 'Cannot exceed the weight',

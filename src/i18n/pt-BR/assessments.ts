@@ -36,6 +36,7 @@ export const assessments: typeof en.assessments = {
     obesity2: 'Obesidade grau II',
     obesity3: 'Obesidade grau III',
   },
+  lipschitzClass: '{{bmiClass}} (Lipschitz)',
   risk: {
     notIncreased: 'Sem risco aumentado',
     increased: 'Risco aumentado',
@@ -59,7 +60,6 @@ export const assessments: typeof en.assessments = {
     noRiskCutoff: 'Sem ponto de corte publicado',
     needsWaistAndHip: 'Informe cintura e quadril',
     noBmiClass: 'Sem classificação antes dos {{age}}',
-    lipschitzClass: '{{bmiClass}} (Lipschitz)',
     dateInFuture: 'Escolha hoje ou uma data anterior',
     dateBeforeBirth: 'A data é anterior ao nascimento',
     leanMassAboveWeight: 'Não pode passar do peso',

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { formatBmiClass } from '../../components/assessments/BmiClassChip';
 import { MISSING_VALUE } from '../../components/assessments/measureFormatter';
 import { Columns } from '../../components/Columns';
 import { Notice } from '../../components/Notice';
@@ -14,7 +15,6 @@ import {
   classifyWaistHipRisk,
   classifyWaistRisk,
   findRiskReferenceSex,
-  LIPSCHITZ_AGE,
 } from '../../domain/anthropometry';
 import type { Patient } from '../../types/records';
 import type { AssessmentFormController } from './useAssessmentForm';
@@ -38,11 +38,9 @@ function BmiTile({ readMeasure, age }: Props) {
       return t(heightCm ? 'assessments.form.needsWeight' : 'assessments.form.needsHeight');
     }
     const bmiClass = classifyBmi(bmi, age);
-    if (!bmiClass) {
-      return t('assessments.form.noBmiClass', { age: ADULT_AGE });
-    }
-    const label = t(`assessments.bmiClass.${bmiClass}`);
-    return age >= LIPSCHITZ_AGE ? t('assessments.form.lipschitzClass', { bmiClass: label }) : label;
+    return bmiClass
+      ? formatBmiClass(t, bmiClass, age)
+      : t('assessments.form.noBmiClass', { age: ADULT_AGE });
   }
 
   return (

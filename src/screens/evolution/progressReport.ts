@@ -30,7 +30,7 @@ const STYLES = `
   figure { width: 48.5%; margin: 12pt 0 0; padding: 8pt 10pt; border: 1px solid ${colors.cardBorder}; border-radius: 8pt; break-inside: avoid; }
   figcaption { display: flex; justify-content: space-between; align-items: baseline; }
   svg { display: block; width: 100%; margin-top: 4pt; }
-  table { font-size: 10pt; }
+  table { table-layout: fixed; font-size: 10pt; }
   th, td { padding: 3.5pt 0; }
 `;
 

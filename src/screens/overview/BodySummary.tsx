@@ -9,7 +9,7 @@ import { Columns } from '../../components/Columns';
 import { SummaryCard, SummaryDivider, SummaryTile } from '../../components/SummaryCard';
 import { spacing } from '../../constants/theme';
 import { useFormatter } from '../../context/FormatterContext';
-import { calculateBmi, classifyBmi } from '../../domain/anthropometry';
+import { calculateBmi } from '../../domain/anthropometry';
 import { findLatestAssessment } from '../../domain/assessmentOrder';
 import {
   buildMeasureSeries,
@@ -89,7 +89,6 @@ export function BodySummary({ patient, assessments }: Props) {
     return <FirstAssessmentPrompt patientId={patient.id} />;
   }
   const bmi = calculateBmi(latest);
-  const bmiClass = classifyBmi(bmi, calculateAge(patient.birthDate, latest.date));
   return (
     <SummaryCard>
       <View style={styles.headline}>
@@ -101,7 +100,7 @@ export function BodySummary({ patient, assessments }: Props) {
             {formatNumber(bmi, 1)}
           </AppText>
         </View>
-        {bmiClass && <BmiClassChip bmiClass={bmiClass} />}
+        <BmiClassChip bmi={bmi} age={calculateAge(patient.birthDate, latest.date)} />
       </View>
       <SummaryDivider />
       <Columns minimumWidth={76} gap={8}>
