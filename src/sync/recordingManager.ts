@@ -111,11 +111,15 @@ export class RecordingManager {
   /** Queues a stopped or recovered recording for upload. */
   async queueRecording(recording: Recording): Promise<void> {
     const milliseconds = await this.segmentFiles.recoverSegments(recording);
-    await this.recordings.setStage(recording.consultationId, 'queued');
-    const consultation = await this.findConsultation(recording);
-    if (consultation && milliseconds > 0) {
-      const durationSec = toDurationSeconds(milliseconds);
-      await this.sync.updateRecord('consultations', consultation, { durationSec });
+    try {
+      const consultation = await this.findConsultation(recording);
+      if (consultation && milliseconds > 0) {
+        const durationSec = toDurationSeconds(milliseconds);
+        await this.sync.updateRecord('consultations', consultation, { durationSec });
+      }
+    } finally {
+      // The audio is uploaded even if the phone has no space to store its duration.
+      await this.recordings.setStage(recording.consultationId, 'queued');
     }
   }
 

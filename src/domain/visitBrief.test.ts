@@ -1,0 +1,45 @@
+import { buildAssessment } from '../../tests/builders';
+import { buildConsultation } from '../../tests/recordingHarness';
+import { calculateWeightChange, findPreviousConsultation, getSummaryPreview } from './visitBrief';
+
+const ASSESSMENTS = [
+  buildAssessment({ date: '2027-01-04', weightKg: 72 }),
+  buildAssessment({ date: '2026-12-07', weightKg: 73.1 }),
+  buildAssessment({ date: '2026-12-21', weightKg: 72.4 }),
+];
+
+const buildVisit = (date: string, summary: string) =>
+  buildConsultation({ startedAt: `${date}T13:00:00.000Z`, summary });
+
+test('the weight change is measured from the assessment of the last visit', () => {
+  expect(calculateWeightChange(ASSESSMENTS, '2026-12-07')?.differenceKg).toBe(-1.1);
+});
+
+test('with no last visit, the two latest assessments are compared', () => {
+  expect(calculateWeightChange(ASSESSMENTS, undefined)?.differenceKg).toBe(-0.4);
+});
+
+test('one assessment gives no weight change', () => {
+  expect(calculateWeightChange(ASSESSMENTS.slice(0, 1), '2026-12-07')).toBeNull();
+});
+
+test('a consultation with no summary is not the previous one', () => {
+  const visits = [buildVisit('2026-12-07', 'December'), buildVisit('2027-01-04', '')];
+  expect(findPreviousConsultation(visits)?.summary).toBe('December');
+});
+
+test('a later consultation is not the previous one', () => {
+  const current = buildVisit('2026-12-07', 'December');
+  const visits = [
+    buildVisit('2027-01-04', 'January'),
+    current,
+    buildVisit('2026-11-09', 'November'),
+  ];
+  expect(findPreviousConsultation(visits, current)?.summary).toBe('November');
+});
+
+test('a summary preview puts the sections on one line', () => {
+  expect(getSummaryPreview('Goals\n• Lose weight.\n• Sleep more.\n\nNext steps\n• Walk.')).toBe(
+    'Goals: Lose weight. Sleep more. · Next steps: Walk.',
+  );
+});
