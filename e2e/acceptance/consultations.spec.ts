@@ -104,6 +104,18 @@ test('the screen shows Transcribing… until the transcript arrives', async ({ p
   await expect(phone.getField('Transcript')).toHaveValue(SAMPLE_TRANSCRIPT);
 });
 
+test('a transcript that arrives on another screen is announced', async ({ phone, account }) => {
+  await setTranscriberMode(account, 'stall');
+  await launchAndRecord(phone, account);
+  await phone.tap('Stop');
+  await phone.expectText('Transcribing…');
+  await phone.tap('Back');
+  await setTranscriberMode(account, 'work');
+  await phone.expectText('A transcript is ready');
+  await phone.tap('Open');
+  await expect(phone.getField('Transcript')).toHaveValue(SAMPLE_TRANSCRIPT);
+});
+
 test('the upload names the chosen language', async ({ phone, account }) => {
   await account.saveRecord('patients', ANA);
   await phone.launch(account);

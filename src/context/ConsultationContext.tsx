@@ -6,6 +6,7 @@ import {
   useSyncExternalStore,
   type ReactNode,
 } from 'react';
+import { useTranscriptionToasts } from '../hooks/useTranscriptionToasts';
 import { RecordingManager } from '../sync/recordingManager';
 import { useAdapters } from './AdaptersContext';
 import { useSyncClient, useWorkspace } from './SessionContext';
@@ -28,6 +29,7 @@ export function ConsultationProvider({ children }: { children: ReactNode }) {
     manager.start();
     return () => void manager.stop();
   }, [manager]);
+  useTranscriptionToasts(manager);
 
   return <ConsultationContext value={manager}>{children}</ConsultationContext>;
 }

@@ -39,17 +39,3 @@ export function calculateWeightChange(
   const differenceKg = roundHalfUp(new Big(latest.weightKg).minus(baseline.weightKg), 1);
   return { baseline, latest, differenceKg };
 }
-
-const PREVIEW_LENGTH = 240;
-
-/** The start of `summary` on one line: `Goals: Lose weight · Next steps: Walk daily`. */
-export function getSummaryPreview(summary: string): string {
-  const sections = summary.trim().slice(0, PREVIEW_LENGTH).split('\n\n');
-  return sections
-    .map(section => {
-      const [heading, ...bullets] = section.split('\n• ');
-      return bullets.length > 0 ? `${heading}: ${bullets.join(' ')}` : heading;
-    })
-    .join(' · ')
-    .replace(/\s+/g, ' ');
-}

@@ -59,6 +59,16 @@ describe('the audio', () => {
   });
 });
 
+test('a transcription that fails publishes its outcome once', async () => {
+  const listener = jest.fn();
+  harness.manager.outcomes.subscribe(({ latest }) => listener(latest?.result));
+  await harness.recordAndStop();
+  harness.api.updateConsultation({ status: 'failed', failureCause: 'no_speech' });
+  await harness.synchronize();
+  await harness.manager.reconcileRecordings();
+  expect(listener.mock.calls).toEqual([['failed']]);
+});
+
 test('deleting the patient stops the recording and deletes its audio', async () => {
   await harness.startRecording();
   await harness.advanceRecording(MINUTE);

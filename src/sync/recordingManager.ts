@@ -1,6 +1,7 @@
+import { createStore } from 'zustand/vanilla';
 import type { RecordingNotification } from '../adapters/recorder';
 import type { Adapters } from '../adapters/types';
-import { hasStoredTranscript } from '../domain/consultationPhase';
+import { getConsultationPhase, hasStoredTranscript } from '../domain/consultationPhase';
 import { toDurationSeconds, type Recording } from '../domain/recording';
 import { Mutex } from '../helpers/mutex';
 import type { Language } from '../i18n/languages';
@@ -28,6 +29,11 @@ export interface ConsultationTarget {
   appointmentId?: string;
 }
 
+export interface TranscriptionOutcome {
+  recording: Recording;
+  result: 'ready' | 'failed';
+}
+
 /** The fields of a typed consultation that starts now. */
 export function buildConsultationFields(target: ConsultationTarget): NewRecord<'consultations'> {
   return {
@@ -51,9 +57,12 @@ export class RecordingManager {
   readonly segmentFiles: SegmentFiles;
   readonly session: RecordingSession;
   readonly uploader: AudioUploader;
+  /** Changes each time an upload or a transcription that was in progress ends. */
+  readonly outcomes = createStore<{ latest?: TranscriptionOutcome }>(() => ({}));
+  private readonly inProgressIds = new Set<string>();
   private readonly sync: SyncClient;
   private readonly reconcileMutex = new Mutex();
-  private unsubscribe?: () => void;
+  private unsubscribers: (() => void)[] = [];
 
   constructor({ adapters, api, store, sync, userId }: RecordingManagerOptions) {
     const recordings = new RecordingStore(store);
@@ -72,14 +81,17 @@ export class RecordingManager {
   start(): void {
     // A failed pass changes nothing, and runs again after the next change to the replica.
     const reconcile = () => void this.reconcileRecordings().catch(() => undefined);
-    this.unsubscribe = this.sync.state.snapshots.subscribe(reconcile);
+    this.unsubscribers = [
+      this.sync.state.snapshots.subscribe(reconcile),
+      this.recordings.state.subscribe(reconcile),
+    ];
     this.uploader.start();
     reconcile();
   }
 
   /** An active recording is kept, and is offered as recovered after the next `start`. */
   stop(): Promise<void> {
-    this.unsubscribe?.();
+    this.unsubscribers.forEach(unsubscribe => unsubscribe());
     this.uploader.stop();
     return this.session.releaseRecording();
   }
@@ -132,6 +144,9 @@ export class RecordingManager {
     return this.reconcileMutex.runExclusive(async () => {
       for (const recording of await this.recordings.listRecordings()) {
         const consultation = await this.findConsultation(recording);
+        if (consultation) {
+          this.publishOutcome(recording, consultation);
+        }
         if (consultation ? hasStoredTranscript(consultation) : this.isDeleted(recording)) {
           await this.removeRecording(recording);
         } else if (consultation?.status === 'transcribing' && recording.stage === 'failed') {
@@ -140,6 +155,17 @@ export class RecordingManager {
         }
       }
     });
+  }
+
+  private publishOutcome(recording: Recording, consultation: Consultation): void {
+    const phoneState = { recording, isActive: false, isOnline: true };
+    const { name } = getConsultationPhase(consultation, phoneState);
+    if (name === 'uploading' || name === 'transcribing') {
+      this.inProgressIds.add(consultation.id);
+    } else if ((name === 'ready' || name === 'failed') && this.inProgressIds.has(consultation.id)) {
+      this.inProgressIds.delete(consultation.id);
+      this.outcomes.setState({ latest: { recording, result: name } });
+    }
   }
 
   private async findConsultation(recording: Recording): Promise<Consultation | undefined> {

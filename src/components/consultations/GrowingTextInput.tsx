@@ -9,12 +9,20 @@ const LINE_HEIGHT = 23;
 
 type Props = FieldTexts & Pick<TextInputProps, 'value' | 'onChangeText' | 'placeholder'>;
 
-/** A long text that grows with its content. Its section's title is its visible label. */
+/**
+ * A long text that grows with its content, so its hint or error is above it. Its section's title is
+ * its visible label.
+ */
 export function GrowingTextInput({ label, hint, error, ...inputProps }: Props) {
   const [isFocused, setIsFocused] = useState(false);
   const [contentHeight, setContentHeight] = useState(0);
   return (
     <View style={styles.frame}>
+      {error || hint ? (
+        <AppText variant="small" color={error ? 'danger' : 'secondaryText'} aria-live="polite">
+          {error || hint}
+        </AppText>
+      ) : null}
       <View
         style={[
           fieldStyles.box,
@@ -36,17 +44,12 @@ export function GrowingTextInput({ label, hint, error, ...inputProps }: Props) {
           style={[styles.input, { minHeight: Math.max(contentHeight, MINIMUM_HEIGHT) }]}
         />
       </View>
-      {error || hint ? (
-        <AppText variant="small" color={error ? 'danger' : 'secondaryText'} aria-live="polite">
-          {error || hint}
-        </AppText>
-      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { gap: 4 },
+  frame: { gap: spacing.xs },
   box: { paddingVertical: spacing.sm },
   input: {
     ...typography.body,

@@ -70,6 +70,7 @@ export const consultations = {
     remote: 'Not uploaded',
     failed: 'Failed',
   },
+  outcome: { ready: 'A transcript is ready', failed: 'A transcription failed', open: 'Open' },
   steps: { recorded: 'Recorded', uploaded: 'Upload', transcribed: 'Transcript' },
   recovered: {
     title: 'Recording interrupted',
@@ -88,7 +89,7 @@ export const consultations = {
   },
   transcribing: {
     title: 'Transcribing…',
-    message: 'You can leave. The transcript will be in the patient’s history.',
+    message: 'You can leave this screen. The transcript will be waiting in the patient’s history.',
   },
   remote: {
     title: 'Audio is not on this phone',
@@ -127,7 +128,7 @@ export const consultations = {
     editNotes: 'Edit notes',
     notesPlaceholder: 'Goals, eating habits, symptoms, next steps…',
     notesHint: 'The patient never sees this.',
-    summaryHint: 'Suggested from the transcript, so check it. The patient never sees this.',
+    summaryHint: 'Suggested from the transcript below, so check it. The patient never sees this.',
     recorded: '{{time}} recorded',
     audioDeleted: 'The audio was deleted after transcription.',
     search: 'Find in transcript',

@@ -73,6 +73,11 @@ export const consultations: typeof en.consultations = {
     remote: 'Não enviada',
     failed: 'Falhou',
   },
+  outcome: {
+    ready: 'Uma transcrição ficou pronta',
+    failed: 'Uma transcrição falhou',
+    open: 'Abrir',
+  },
   steps: { recorded: 'Gravação', uploaded: 'Envio', transcribed: 'Transcrição' },
   recovered: {
     title: 'Gravação interrompida',
@@ -130,7 +135,8 @@ export const consultations: typeof en.consultations = {
     editNotes: 'Editar anotações',
     notesPlaceholder: 'Objetivos, hábitos alimentares, sintomas, próximos passos…',
     notesHint: 'O paciente nunca vê este texto.',
-    summaryHint: 'Sugerido a partir da transcrição; confira. O paciente nunca vê este texto.',
+    summaryHint:
+      'Sugerido a partir da transcrição abaixo; confira. O paciente nunca vê este texto.',
     recorded: '{{time}} de gravação',
     audioDeleted: 'O áudio foi apagado após a transcrição.',
     search: 'Buscar na transcrição',

@@ -6,7 +6,7 @@ import { IconDisc } from '../../components/Disc';
 import { ListRow } from '../../components/ListRow';
 import { UnsentMark } from '../../components/sync/UnsentMark';
 import { useFormatter } from '../../context/FormatterContext';
-import { getSummaryPreview } from '../../domain/visitBrief';
+import { getSummaryPreview } from '../../domain/summarySections';
 import { toWallClock } from '../../helpers/calendar';
 import { joinCaption } from '../../helpers/text';
 import { useConsultationPhase } from '../../hooks/useRecording';

@@ -2,7 +2,7 @@ import { AppText } from '../../components/AppText';
 import { IconDisc } from '../../components/Disc';
 import type { IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { getSummaryPreview } from '../../domain/visitBrief';
+import { getSummaryPreview } from '../../domain/summarySections';
 
 interface Props {
   icon: IconName;

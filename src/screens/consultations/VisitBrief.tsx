@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Card, RowGroup } from '../../components/Card';
+import { RowGroup } from '../../components/Card';
 import { Columns } from '../../components/Columns';
+import { SummaryText } from '../../components/consultations/SummaryText';
 import { IconDisc } from '../../components/Disc';
 import { ListRow } from '../../components/ListRow';
 import { AllergyNotice } from '../../components/patients/AllergyNotice';
@@ -64,11 +64,7 @@ function LastSummaryRow({ consultation }: { consultation: Consultation }) {
           subtitle={formatDayAndTime(consultation.startedAt)}
           onClose={() => setIsOpen(false)}
         >
-          {() => (
-            <Card>
-              <AppText selectable>{consultation.summary}</AppText>
-            </Card>
-          )}
+          {() => <SummaryText summary={consultation.summary} />}
         </Sheet>
       )}
     </>
