@@ -114,8 +114,7 @@ export const consultations = {
   },
   brief: {
     title: 'Since last visit',
-    firstVisitTitle: 'Before you start',
-    empty: 'No earlier notes or weights',
+    empty: 'Nothing to compare yet',
     emptyCaption: 'The last summary and the weight change will show here.',
     lastSummary: 'Last summary',
     weightDown: 'Weight down {{amount}} kg',

@@ -121,8 +121,7 @@ export const consultations: typeof en.consultations = {
   },
   brief: {
     title: 'Desde a última consulta',
-    firstVisitTitle: 'Antes de começar',
-    empty: 'Sem anotações ou pesos anteriores',
+    empty: 'Ainda não há o que comparar',
     emptyCaption: 'O último resumo e a variação de peso aparecerão aqui.',
     lastSummary: 'Último resumo',
     weightDown: 'Perdeu {{amount}} kg',

@@ -89,15 +89,14 @@ function BriefRows({ patient, consultation }: Props) {
   const previous = findPreviousConsultation(consultations, consultation);
   const lastVisitDate = previous && toWallClock(previous.startedAt, timeZone).date;
   const weightChange = calculateWeightChange(assessments, lastVisitDate);
-  const hasHistory = Boolean(previous || weightChange);
   return (
     <>
       <SectionTitle
-        title={t(hasHistory ? 'consultations.brief.title' : 'consultations.brief.firstVisitTitle')}
+        title={t('consultations.brief.title')}
         detail={lastVisitDate && formatDate(lastVisitDate)}
       />
       <RowGroup>
-        {!hasHistory && (
+        {!previous && !weightChange && (
           <ListRow
             leading={<IconDisc icon="sprout-outline" />}
             title={t('consultations.brief.empty')}
