@@ -70,6 +70,7 @@ export function createNativeRecorder(): Recorder {
   const isAndroid = Platform.OS === 'android';
   const permission = isAndroid ? PERMISSIONS.ANDROID.RECORD_AUDIO : PERMISSIONS.IOS.MICROPHONE;
   let watchdog: ReturnType<typeof setInterval> | undefined;
+  let pendingProbe: Promise<void> | undefined;
 
   // The service runs until stopForegroundService, so its task never settles.
   notifee.registerForegroundService(() => new Promise(() => undefined));
@@ -131,7 +132,7 @@ export function createNativeRecorder(): Recorder {
       if (!isAndroid) {
         watchdog = setInterval(() => {
           if (!hasProgressed) {
-            probeIosRecorder().catch(() => listener.onInterruption());
+            pendingProbe = probeIosRecorder().catch(() => listener.onInterruption());
           }
           hasProgressed = false;
         }, WATCHDOG_INTERVAL_MILLISECONDS);
@@ -139,6 +140,8 @@ export function createNativeRecorder(): Recorder {
     },
     async stopSegment() {
       clearInterval(watchdog);
+      // Resuming a recorder that has stopped would overwrite its file.
+      await pendingProbe;
       Sound.removeRecordBackListener();
       await Sound.stopRecorder();
     },
