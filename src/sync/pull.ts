@@ -28,13 +28,28 @@ async function storePage(context: PullContext, replica: Replica, page: ChangePag
   await replica.applyPage(page);
 }
 
+/** Returns a function that resolves to each page in turn, requesting the next one meanwhile. */
+function createPageReader(api: HttpClient, cursor: number): () => Promise<ChangePage> {
+  let request = fetchChanges(api, cursor);
+  return async () => {
+    const page = await request;
+    if (page.hasMore) {
+      request = fetchChanges(api, page.cursor);
+      // The caller can stop before it reads that page.
+      request.catch(() => undefined);
+    }
+    return page;
+  };
+}
+
 async function downloadRestoredServer(context: PullContext, previous: Replica): Promise<void> {
   const { api, state } = context;
   const replica = await state.createNextReplica();
   const deletedIds = new Set<string>();
+  const readNextPage = createPageReader(api, 0);
   let page: ChangePage;
   do {
-    page = await fetchChanges(api, replica.position.cursor);
+    page = await readNextPage();
     if (page.epoch !== (replica.position.epoch ?? page.epoch)) {
       throw new Error(`The server epoch changed to ${page.epoch} during a full download`);
     }
@@ -61,9 +76,10 @@ export async function pullChanges(context: PullContext): Promise<boolean> {
   const { api, state } = context;
   const initialReplica = state.replica;
   await state.accessReplica(async replica => {
+    const readNextPage = createPageReader(api, replica.position.cursor);
     let page: ChangePage;
     do {
-      page = await fetchChanges(api, replica.position.cursor);
+      page = await readNextPage();
       if (state.replica !== replica) {
         return;
       }

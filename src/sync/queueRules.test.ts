@@ -1,5 +1,16 @@
-import { buildAppointment, buildAssessment, buildPatient, buildPayment } from '../../tests/builders';
-import { buildCreation, buildDeletion, buildUpdate, listChangedFields, type Mutation } from './mutations';
+import {
+  buildAppointment,
+  buildAssessment,
+  buildPatient,
+  buildPayment,
+} from '../../tests/builders';
+import {
+  buildCreation,
+  buildDeletion,
+  buildUpdate,
+  listChangedFields,
+  type Mutation,
+} from './mutations';
 import { appendMutation, discardMutation, listBlockedMutations } from './queueRules';
 
 const patient = buildPatient();
@@ -16,8 +27,13 @@ test("a failed edit of a patient does not hold back that patient's records", () 
 
 test('an edit of a failed record replaces the failed mutation and keeps its changes', () => {
   const failed = markFailed(buildUpdate('patients', patient, { goal: 'Run' }));
-  const queue = appendMutation([failed], buildUpdate('patients', { ...patient, goal: 'Run' }, { phone: '1' }));
-  expect(queue.map(mutation => [mutation.failure, listChangedFields(mutation)])).toEqual([[null, ['phone', 'goal']]]);
+  const queue = appendMutation(
+    [failed],
+    buildUpdate('patients', { ...patient, goal: 'Run' }, { phone: '1' }),
+  );
+  expect(queue.map(mutation => [mutation.failure, listChangedFields(mutation)])).toEqual([
+    [null, ['phone', 'goal']],
+  ]);
 });
 
 test("deleting a patient drops that patient's blocked mutations", () => {
@@ -34,5 +50,7 @@ test("discarding a patient's creation discards that patient's records", () => {
 test("discarding an appointment's creation keeps its payment, unlinked", () => {
   const creation = markFailed(buildCreation('appointments', buildAppointment()));
   const payment = buildCreation('payments', buildPayment({ appointmentId: creation.record.id }));
-  expect(discardMutation([creation, payment], creation.id)).toMatchObject([{ record: { id: payment.record.id, appointmentId: null } }]);
+  expect(discardMutation([creation, payment], creation.id)).toMatchObject([
+    { record: { id: payment.record.id, appointmentId: null } },
+  ]);
 });
