@@ -15,6 +15,7 @@ from sqlalchemy.exc import OperationalError
 
 from alecrim.auth.tasks import register_auth_tasks
 from alecrim.jobs import DEFAULT_QUEUE, TRANSCRIPTION_QUEUE
+from alecrim.logs import configure_logging
 from alecrim.services import Services, create_services
 from alecrim.settings import Settings
 from alecrim.transcription.cleanup import remove_obsolete_audio
@@ -33,10 +34,10 @@ def run_node(services: Services, queue_name: str, concurrency: int) -> None:
         hostname=f"{queue_name}@{socket.gethostname()}",
         queues=[queue_name],
         concurrency=concurrency,
-        loglevel="INFO",
         quiet=True,
         without_mingle=True,
         without_gossip=True,
+        without_heartbeat=True,
     ).start()
 
 
@@ -51,6 +52,7 @@ def run_recovery_loop(services: Services, node_sentinels: list[int]) -> None:
 
 
 def run_worker(settings: Settings, transcriber: Transcriber) -> None:
+    configure_logging()
     services = create_services(settings)
     register_auth_tasks(services)
     register_transcription_tasks(services, transcriber)

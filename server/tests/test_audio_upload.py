@@ -95,14 +95,16 @@ def test_file_name_does_not_affect_the_stored_path(nutritionist, consultation, s
     assert file_name == "segment-0000"
 
 
-def test_anonymous_upload_is_refused_before_the_body_is_read(anonymous, consultation):
+def test_anonymous_upload_is_refused(anonymous, consultation):
+    assert upload_audio(anonymous, consultation).status_code == 401
+
+
+def test_upload_to_another_practice_is_refused_before_the_body_is_read(
+    other_nutritionist, consultation
+):
     blocks = iter([LANGUAGE_PART])
-    assert post_stream(anonymous, consultation, blocks).status_code == 401
+    assert post_stream(other_nutritionist, consultation, blocks).status_code == 404
     assert list(blocks) == [LANGUAGE_PART]
-
-
-def test_upload_to_another_practice_is_not_found(other_nutritionist, consultation):
-    assert upload_audio(other_nutritionist, consultation).status_code == 404
 
 
 def test_upload_to_an_unsynced_consultation_is_not_found(nutritionist):

@@ -105,7 +105,7 @@ def test_whisper_takes_the_languages_without_a_vosk_model(settings):
 @pytest.mark.parametrize("name", ["vosk_model_en", "whisper_executable", "whisper_model"])
 def test_incomplete_engine_settings_are_refused(settings, name):
     with pytest.raises(ValidationError, match=name):
-        Settings(**{**settings.model_dump(), name: "path"})
+        Settings(**{**settings.model_dump(), "vosk_library": None, name: "path"})
 
 
 def test_missing_vosk_library_is_an_engine_error(tmp_path):

@@ -53,20 +53,21 @@ def set_fake_mode(settings, client, mode):
     path.write_text(mode)
 
 
-def wait_until(get_value, timeout_seconds=120):
+def wait_until(get_value, timeout_seconds=120, interval_seconds=0.1):
     """Poll get_value until it returns a truthy value, and return that value."""
     deadline = time.monotonic() + timeout_seconds
     while not (value := get_value()):
         if time.monotonic() > deadline:
             raise TimeoutError(f"The condition was not met within {timeout_seconds} seconds")
-        time.sleep(0.1)
+        time.sleep(interval_seconds)
     return value
 
 
-def wait_for_result(client, consultation, timeout_seconds=120):
+def wait_for_result(client, consultation, timeout_seconds=120, interval_seconds=0.1):
     wait_until(
         lambda: fetch_consultation(client, consultation)["status"] != "transcribing",
         timeout_seconds,
+        interval_seconds,
     )
     return fetch_consultation(client, consultation)
 

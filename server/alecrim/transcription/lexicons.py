@@ -93,13 +93,13 @@ ENGLISH = Lexicon(
         a about actually after again ah all alright also am an and any anything are as at back be
         because been before being bit but by bye can can't could did didn't do does doesn't doing
         don't for from get go going gonna good got great had has have having he hello her here hey
-        hi him his hmm how i i'd i'll i'm i've if in into is isn't it it's just kind know let let's
-        like little look lot maybe me mean mm more much my no not now of oh ok okay on one or our
-        out over please pretty really right say see she should so some something sort sure tell
-        than thank thanks that that's the their them then there there's these they they're thing
-        things think this those to too uh um up us very wanna want was we we'll we're well were
-        what what's when where which who why will with would yeah yep yes you you're you've
-        your"""),
+        hi him his hmm how huh i i'd i'll i'm i've if in into is isn't it it's just kind know let
+        let's like little look lot maybe me mean mm more much my no not now of oh ok okay on one or
+        our out over please pretty really right say see she should so some something sort sure
+        tell than thank thanks that that's the their them then there there's these they they're
+        thing things think this those to too uh um up us very wanna want was we we'll we're well
+        were what what's when where which who why will with would yeah yep yes you you're
+        you've your"""),
 )
 
 PORTUGUESE = Lexicon(

@@ -44,18 +44,16 @@ def is_question(sentence: str, lexicon: Lexicon) -> bool:
     return lexicon.question_openings.match(sentence) is not None
 
 
-def is_continuation(previous: str, sentence: str, lexicon: Lexicon) -> bool:
-    """Whether previous or sentence would mislead if it were quoted without the other."""
+def is_continuation(passage: list[str], sentence: str, lexicon: Lexicon) -> bool:
+    """Whether passage or sentence would mislead if it were quoted without the other."""
     words = list_words(sentence)
     is_short_denial = len(words) <= SHORT_REPLY_WORD_COUNT and has_negation(words, lexicon)
+    if is_short_denial or is_question(passage[-1], lexicon):
+        return True
     # A pause can end an utterance just after its negation: "i do not" / "eat meat".
-    has_open_negation = previous[-1].isalnum() and has_negation(list_words(previous)[-2:], lexicon)
-    is_bare_reply = len(previous.split()) == 1
-    return (
-        is_question(previous, lexicon)
-        or is_short_denial
-        or (has_open_negation and not is_bare_reply)
-    )
+    final_words = list_words(" ".join(passage[-2:]))[-2:]
+    has_open_negation = passage[-1][-1].isalnum() and has_negation(final_words, lexicon)
+    return has_open_negation and not is_question(sentence, lexicon)
 
 
 def split_passages(transcript: str, lexicon: Lexicon) -> list[str]:
@@ -67,7 +65,7 @@ def split_passages(transcript: str, lexicon: Lexicon) -> list[str]:
     ]
     passages: list[list[str]] = []
     for sentence in sentences:
-        if passages and is_continuation(passages[-1][-1], sentence, lexicon):
+        if passages and is_continuation(passages[-1], sentence, lexicon):
             passages[-1].append(sentence)
         else:
             passages.append([sentence])

@@ -11,6 +11,7 @@ SUMMARY_SHARE = 0.3
 MINIMUM_SUMMARY_WORD_COUNT = 120
 MAXIMUM_SUMMARY_WORD_COUNT = 450
 MAXIMUM_SUMMARY_LENGTH = 10_000
+MINIMUM_QUOTE_WORD_COUNT = 2
 KEYWORD_WEIGHT = 2
 # A passage without a keyword needs this many content words to be a key point.
 MINIMUM_SCORE = 3
@@ -65,7 +66,7 @@ def select_passages(passages: list[Passage]) -> list[Passage]:
     while candidates := [
         passage
         for passage in passages
-        if passage.word_count <= word_budget
+        if MINIMUM_QUOTE_WORD_COUNT <= passage.word_count <= word_budget
         and len(passage.text) <= length_budget
         and score_passage(passage, quoted_words) >= MINIMUM_SCORE
     ]:

@@ -1,6 +1,5 @@
 """The Celery task that runs one step of a transcription job."""
 
-import traceback
 from collections.abc import Callable
 from pathlib import Path
 
@@ -14,7 +13,9 @@ from alecrim.services import Services
 from alecrim.transcription.cleanup import remove_unreferenced_upload
 from alecrim.transcription.dispatch import RUN_STEP_TASK, dispatch_claimable_steps
 from alecrim.transcription.leases import ClaimedStep, claim_next_step, find_leased_step, hold_lease
+from alecrim.transcription.lexicons import LEXICONS
 from alecrim.transcription.models import StepKind, TranscriptionStep
+from alecrim.transcription.passages import list_words
 from alecrim.transcription.service import advance_job, complete_job, fail_job, list_chunk_steps
 from alecrim.transcription.transcriber import AudioGap, Transcriber, TranscriptionError
 
@@ -66,9 +67,10 @@ def run_summarize_step(services: Services, transcriber: Transcriber, claim: Clai
     with services.database.begin_read() as session:
         chunk_steps = [step for step in list_chunk_steps(session, claim.job_id) if step.text]
     speech = "\n".join(step.text for step in chunk_steps if step.chunk_path is not None)
-    if not speech:
-        # Only gap notices remain, if anything: the speech can be in the audio they stand for.
-        failure_cause: FailureCause = "unreadable_audio" if chunk_steps else "no_speech"
+    # Vosk turns noise into stray words such as "huh", which must not cause the audio's deletion.
+    if not set(list_words(speech)) - LEXICONS[claim.language].stop_words:
+        has_gap = any(step.chunk_path is None for step in chunk_steps)
+        failure_cause: FailureCause = "unreadable_audio" if has_gap else "no_speech"
         raise TranscriptionError(failure_cause, "No chunk contains speech")
     transcript = "\n".join(step.text for step in chunk_steps)
     summary = transcriber.summarize_transcript(speech, claim.language)
@@ -112,9 +114,8 @@ def run_next_step(services: Services, transcriber: Transcriber) -> bool:
     except SoftTimeLimitExceeded:
         fail_claimed_job(services, claim, "timeout", f"The {claim.kind} step timed out")
     except Exception as error:
-        # The message of an arbitrary exception can quote speech, so only its origin is logged.
-        origin = "".join(traceback.format_tb(error.__traceback__))
-        fail_claimed_job(services, claim, "engine_error", f"{type(error).__name__}\n{origin}")
+        logger.exception("transcription_step_failed", job_id=claim.job_id)
+        fail_claimed_job(services, claim, "engine_error", type(error).__name__)
     remove_unreferenced_upload(services, claim.job_directory)
     return True
 
