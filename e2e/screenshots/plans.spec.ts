@@ -33,6 +33,7 @@ defineScene('plan-editor', async ({ phone, t, demo, capture }) => {
   await phone.expectText(t('plans.details.title'));
   await capture('top');
   await phone.fillFields({ [t('plans.item.gramsOf', { name: 'Olive oil' })]: '2500' });
+  await phone.getButton(t('plans.item.addTo', { name: 'Lunch' })).scrollIntoViewIfNeeded();
   await capture('grams-error');
   await phone.fillFields({ [t('plans.item.gramsOf', { name: 'Olive oil' })]: '13' });
   await phone.tapRow('Chicken breast, grilled');

@@ -39,7 +39,7 @@ const EditableMeal = memo(function EditableMeal({
         style={styles.heading}
       >
         <MealTotalsHeading meal={meal} />
-        <Icon name="dots-vertical" size={20} color={colors.secondaryText} />
+        <Icon name="dots-vertical" size={24} color={colors.secondaryText} />
       </Touchable>
       {meal.instructions ? (
         <AppText variant="caption" color="secondaryText" numberOfLines={3}>
@@ -111,10 +111,10 @@ const styles = StyleSheet.create({
   meal: { paddingBottom: 4, gap: 0 },
   heading: {
     minHeight: TOUCH_TARGET,
-    marginRight: -spacing.xs,
+    marginRight: -8,
     marginBottom: 4,
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: 2,
   },
   limit: { paddingVertical: spacing.sm },

@@ -35,6 +35,7 @@ export function PlanEditor(options: PlanEditorOptions) {
   const controller = usePlanEditor(options);
   const { editor, form, schema, draft, targets, hasEdits, isOutdated } = controller;
   const [showsDetails, setShowsDetails] = useState(() => !schema.isValidSync(form.values));
+  const hasMeals = useStore(editor.state, state => state.meals.length > 0);
   const hasInvalidAmount = useStore(editor.state, () => editor.findInvalidItem() !== undefined);
   const wasRefused = form.formik.submitCount > 0 && (!form.formik.isValid || hasInvalidAmount);
 
@@ -84,7 +85,9 @@ export function PlanEditor(options: PlanEditorOptions) {
           {t('validation.summary')}
         </AppText>
       )}
-      {!wasRefused && !hasLargeText && <RunningTotalsLine editor={editor} targets={targets} />}
+      {hasMeals && !wasRefused && !hasLargeText && (
+        <RunningTotalsLine editor={editor} targets={targets} />
+      )}
       <ButtonRow
         secondary={{ icon: 'target', label: t('planTools.fit.title'), onPress: openFit }}
         primary={{
@@ -117,8 +120,11 @@ export function PlanEditor(options: PlanEditorOptions) {
               {t('plans.draft.outdated', { version: activePlan.version })}
             </Notice>
           )}
-          <StartOptions editor={editor} />
-          <RunningSummary editor={editor} targets={targets} />
+          {hasMeals ? (
+            <RunningSummary editor={editor} targets={targets} />
+          ) : (
+            <StartOptions editor={editor} />
+          )}
           <DetailsSection
             controller={controller}
             isExpanded={showsDetails}

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { RowGroup } from '../../../components/Card';
 import { IconDisc } from '../../../components/Disc';
 import { ListRow } from '../../../components/ListRow';
@@ -8,8 +7,7 @@ import type { MealEditor } from './mealEditor';
 /** The shortcuts of a plan that has no meals yet. */
 export function StartOptions({ editor }: { editor: MealEditor }) {
   const { t } = useTranslation();
-  const hasMeals = useStore(editor.state, state => state.meals.length > 0);
-  return hasMeals ? null : (
+  return (
     <RowGroup>
       <ListRow
         hasChevron
