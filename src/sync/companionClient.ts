@@ -102,6 +102,15 @@ export class CompanionClient {
     await this.loop.requestSync();
   }
 
+  /** Whether the last read found watch data and the server has accepted all of it. */
+  isUpToDate(): boolean {
+    const { readings } = this.state.getState();
+    return (
+      this.health.getState().status === 'granted' &&
+      readings.every(reading => reading.delivery === 'sent')
+    );
+  }
+
   async joinPractice(inviteCode: string): Promise<void> {
     try {
       await redeemInvite(this.api, inviteCode);

@@ -19,7 +19,7 @@ export function AppointmentRow({ appointment, detail, onPress }: Props) {
   return (
     <ListRow
       title={formatDayAndTime(appointment.start)}
-      caption={joinCaption(detail, t(`companion.appointments.types.${appointment.type}`))}
+      caption={joinCaption(detail, t(`schedule.type.${appointment.type}`))}
       leading={<IconDisc icon={icon} />}
       hasChevron={onPress !== undefined}
       onPress={onPress}

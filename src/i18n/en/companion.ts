@@ -22,7 +22,6 @@ export const companion = {
   appointments: {
     title: 'Upcoming appointments',
     with: 'With {{name}}',
-    types: { first: 'First visit', return: 'Return', online: 'Online' },
     emptyTitle: 'No appointment booked',
     emptyMessage: 'Contact {{name}} to book one.',
     footnote: 'Times follow this phone’s time zone. To reschedule, contact {{name}}.',
@@ -51,6 +50,7 @@ export const companion = {
     },
     start: 'Start sharing',
     syncNow: 'Sync now',
+    synced: 'Activity is up to date',
     openSettings: 'Open settings',
     neverSynced: 'Nothing sent yet',
     queued_one: '{{count}} day waiting to sync',

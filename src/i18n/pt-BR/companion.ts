@@ -24,7 +24,6 @@ export const companion: typeof en.companion = {
   appointments: {
     title: 'Próximas consultas',
     with: 'Com {{name}}',
-    types: { first: 'Primeira consulta', return: 'Retorno', online: 'Online' },
     emptyTitle: 'Nenhuma consulta marcada',
     emptyMessage: 'Fale com {{name}} para marcar.',
     footnote: 'Os horários seguem o fuso deste celular. Para remarcar, fale com {{name}}.',
@@ -53,6 +52,7 @@ export const companion: typeof en.companion = {
     },
     start: 'Começar a compartilhar',
     syncNow: 'Sincronizar agora',
+    synced: 'Atividade em dia',
     openSettings: 'Abrir ajustes',
     neverSynced: 'Nada enviado ainda',
     queued_one: '{{count}} dia aguardando envio',

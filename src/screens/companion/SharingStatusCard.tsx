@@ -8,6 +8,7 @@ import { Notice } from '../../components/Notice';
 import { spacing } from '../../constants/theme';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useCompanionClient, useCompanionState } from '../../context/CompanionContext';
+import { useFeedback } from '../../context/FeedbackContext';
 import { useFormatter } from '../../context/FormatterContext';
 import { useAction } from '../../hooks/useAction';
 import { useSharingStatus } from '../../hooks/useSharingStatus';
@@ -48,10 +49,16 @@ function DeliveryNotices() {
 function SharingButtons() {
   const { t } = useTranslation();
   const { healthStore } = useAdapters();
+  const { showToast } = useFeedback();
   const client = useCompanionClient();
   const status = useSharingStatus();
   const start = useAction(() => client.startSharing());
-  const sync = useAction(() => client.syncActivity());
+  const sync = useAction(async () => {
+    await client.syncActivity();
+    if (client.isUpToDate()) {
+      showToast(t('companion.sharing.synced'));
+    }
+  });
   const settings = useAction(() => healthStore.openSettings());
 
   switch (status) {
