@@ -3,7 +3,11 @@ import { defineScene } from '../support/screenshots';
 
 defineScene('foods', async ({ phone, t, demo, capture }) => {
   await phone.launch(demo.api);
+  await phone.expectText(/Ana Ribeiro/);
+  await phone.setControl('storage', 'stalled');
   await openFoods(phone);
+  await capture('loading');
+  await phone.setControl('storage', 'working');
   await phone.expectText('Almonds');
   await capture('list');
   await phone.setControl('connection', 'offline');
@@ -80,4 +84,11 @@ defineScene('foods-import', async ({ phone, t, account, capture }) => {
   await phone.tap(t('foodImport.confirm', { count: 3, total: 3 }));
   await phone.getButton(t('common.done')).waitFor();
   await capture('result');
+
+  await phone.tap(t('common.done'));
+  await phone.tap(t('foods.import'));
+  await chooseFile(phone, 'rice.csv', 'Name,kcal,Protein,Carbs,Fat\nRice,130,2.7,28,0.3');
+  await phone.tap(t('foodImport.confirm', { count: 1, total: 1 }));
+  await phone.expectText(t('foodImport.done.title'));
+  await capture('result-complete');
 });

@@ -21,7 +21,7 @@ const CATEGORY_PREFIX =
 const NEUTRAL_PHRASES = new RegExp(
   [
     String.raw`\(.*?\)`,
-    'broilers? or fryers',
+    'broilers? or fryers|hard-boiled',
     'meat only|skinless|boneless|separable lean only|all grades|trimmed to \\S+ fat',
     String.raw`(with|without) added vitamin.*|without salt|with skin|flesh and skin|[\d.]+% milkfat`,
     'all commercial varieties|year round average|mature seeds|long-grain|commercially prepared',

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
 import { useFormatter } from '../../context/FormatterContext';
 import type { NutrientsPer100 } from '../../domain/foods/food';
 import { joinCaption } from '../../helpers/text';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { AppText } from '../AppText';
-import { ListRow } from '../ListRow';
+import { Touchable } from '../Touchable';
 
 interface Props {
   food: NutrientsPer100 & { name: string };
@@ -15,31 +18,54 @@ interface Props {
   children?: ReactNode;
 }
 
+/** Unlike `ListRow`, it never truncates: table names differ in their last words, as raw or cooked. */
 export function FoodRow({ food, source, onPress, children }: Props) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
+  const isStacked = useHasLargeText();
   const macros = t('foods.macroSummary', {
     protein: formatNumber(food.protein100, 1),
     carb: formatNumber(food.carb100, 1),
     fat: formatNumber(food.fat100, 1),
   });
-  return (
-    <ListRow
-      title={food.name}
-      caption={joinCaption(macros, source)}
-      onPress={onPress}
-      trailing={
-        <>
-          <AppText variant="bodyStrong" color="primary">
-            {formatNumber(food.kcal100)} {t('units.kcal')}
-          </AppText>
-          <AppText variant="small" color="secondaryText">
-            {t('foods.per100')}
-          </AppText>
-        </>
-      }
-    >
-      {children}
-    </ListRow>
+  const content = (
+    <>
+      <View style={!isStacked && styles.text}>
+        <AppText variant="bodyStrong">{food.name}</AppText>
+        <AppText variant="caption" color="secondaryText">
+          {joinCaption(macros, source)}
+        </AppText>
+        {children}
+      </View>
+      <View style={isStacked ? styles.stackedEnergy : styles.energy}>
+        <AppText variant="bodyStrong" color="primary">
+          {formatNumber(food.kcal100)} {t('units.kcal')}
+        </AppText>
+        <AppText variant="small" color="secondaryText">
+          {t('foods.per100')}
+        </AppText>
+      </View>
+    </>
+  );
+  const style = [styles.row, !isStacked && styles.sideBySide];
+  return onPress ? (
+    <Touchable onPress={() => onPress()} style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={style}>{content}</View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 11 },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1 },
+  energy: { alignItems: 'flex-end', gap: 2 },
+  stackedEnergy: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    gap: spacing.sm,
+  },
+});

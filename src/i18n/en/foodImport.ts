@@ -58,6 +58,10 @@ export const foodImport = {
   },
   confirm_one: 'Import {{total}} food',
   confirm_other: 'Import {{total}} foods',
+  done: {
+    title: 'Every row was read',
+    message: 'The foods are in My foods, ready for your plans.',
+  },
   nothingNew: 'Nothing new to import',
   errors: {
     too_large: 'This file is over {{megabytes}} MB. Split it, or remove unused columns.',

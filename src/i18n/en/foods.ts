@@ -31,7 +31,7 @@ export const foods = {
     measuresHint: 'Optional. With a measure, a plan can say “2 slices” as well as the grams.',
     measureName: 'Measure {{number}}',
     measureGrams: 'Weight {{number}}',
-    measurePlaceholder: 'slice',
+    measurePlaceholder: 'e.g. slice',
     addMeasure: 'Add measure',
     removeMeasure: 'Remove measure {{number}}',
     save: 'Save food',

@@ -62,6 +62,10 @@ export const foodImport: typeof en.foodImport = {
   },
   confirm_one: 'Importar {{total}} alimento',
   confirm_other: 'Importar {{total}} alimentos',
+  done: {
+    title: 'Todas as linhas foram lidas',
+    message: 'Tudo está em Meus alimentos, pronto para os planos.',
+  },
   nothingNew: 'Nada de novo para importar',
   errors: {
     too_large: 'O arquivo passa de {{megabytes}} MB. Divida-o ou remova as colunas que não usa.',

@@ -33,7 +33,7 @@ export const foods: typeof en.foods = {
     measuresHint: 'Opcional. Com uma medida, o plano mostra “2 fatias” além dos gramas.',
     measureName: 'Medida {{number}}',
     measureGrams: 'Peso {{number}}',
-    measurePlaceholder: 'fatia',
+    measurePlaceholder: 'ex.: fatia',
     addMeasure: 'Adicionar medida',
     removeMeasure: 'Remover medida {{number}}',
     save: 'Salvar alimento',

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { Screen, ScreenFooter, ScrollContent } from '../../components/Screen';
@@ -26,6 +27,13 @@ export function FoodImportScreen() {
       return (
         <ImportReport result={result}>
           <ImportCounts result={result} isDone />
+          {result.skippedRows.length === 0 && (
+            <EmptyState
+              icon="check"
+              title={t('foodImport.done.title')}
+              message={t('foodImport.done.message')}
+            />
+          )}
         </ImportReport>
       );
     }
