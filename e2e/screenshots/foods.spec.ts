@@ -1,4 +1,4 @@
-import { chooseFile, FOOD_TABLE, openFoods } from '../support/foods';
+import { chooseFile, FOOD_TABLE, openFoodPicker, openFoods } from '../support/foods';
 import { defineScene } from '../support/screenshots';
 
 defineScene('foods', async ({ phone, t, demo, capture }) => {
@@ -91,4 +91,16 @@ defineScene('foods-import', async ({ phone, t, account, capture }) => {
   await phone.tap(t('foodImport.confirm', { count: 1, total: 1 }));
   await phone.expectText(t('foodImport.done.title'));
   await capture('result-complete');
+});
+
+defineScene('foods-picker', async ({ phone, t, account, capture }) => {
+  await openFoodPicker(phone, account);
+  await phone.fillFields({ [t('foods.search')]: 'milk' });
+  await phone.expectText(t('foods.allergyFlag', { matches: 'milk' }));
+  await capture('results');
+  await phone.fillFields({ [t('foods.search')]: 'Farofa' });
+  await capture('no-match');
+  await phone.tap(t('foods.picker.create'));
+  await phone.getField(t('foods.fields.kcal100')).waitFor();
+  await capture('new-food');
 });

@@ -1,3 +1,5 @@
+import type { ApiSession } from '../../dev/seed/apiSession';
+import { buildPatient } from '../../tests/builders';
 import type { Phone } from './phone';
 
 export const FOOD_TABLE = `Tabela da clínica
@@ -20,4 +22,16 @@ export async function chooseFile(phone: Phone, name: string, content: string | B
     new RegExp(`^(${t('foodImport.chooseFile')}|${t('foodImport.chooseAnotherFile')})$`),
   );
   await (await chooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
+}
+
+/** Starts the first plan of a new patient who is allergic to milk, and opens its food picker. */
+export async function openFoodPicker(phone: Phone, account: ApiSession) {
+  const { t } = phone;
+  const patient = await account.saveRecord('patients', buildPatient({ allergies: 'milk' }));
+  await phone.launch(account);
+  await phone.openPatient(patient.name);
+  await phone.tapRow(t('overview.plan.create'));
+  await phone.tap(t('plans.meal.add'));
+  await phone.tapRow(t('plans.meal.presets.lunch'));
+  await phone.tap(t('plans.item.addTo', { name: t('plans.meal.presets.lunch') }));
 }

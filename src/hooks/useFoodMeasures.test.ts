@@ -2,6 +2,9 @@ import { renderHook, waitFor } from '@testing-library/react-native';
 import { useFoodMeasures } from './useFoodMeasures';
 
 jest.mock('./useRecords', () => ({ useRecord: () => null }));
+jest.mock('../storage/referenceFoodAsset', () => ({
+  readReferenceFoodAsset: async () => require('../../assets/foods/usdaSr28.json'),
+}));
 
 test('the measures of a reference food load on first use', async () => {
   const { result } = renderHook(() => useFoodMeasures('usda:20045'));

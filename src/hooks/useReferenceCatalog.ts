@@ -1,15 +1,12 @@
 import { useEffect, useState } from 'react';
-import {
-  decodeReferenceCatalog,
-  type ReferenceCatalog,
-  type ReferenceFoodAsset,
-} from '../domain/foods/referenceFoods';
+import { decodeReferenceCatalog, type ReferenceCatalog } from '../domain/foods/referenceFoods';
+import { readReferenceFoodAsset } from '../storage/referenceFoodAsset';
 
 let loadedCatalog: ReferenceCatalog | undefined;
 
 async function loadCatalog(): Promise<ReferenceCatalog> {
-  const asset: { default: unknown } = await import('../../assets/foods/usdaSr28.json');
-  loadedCatalog ??= decodeReferenceCatalog(asset.default as ReferenceFoodAsset);
+  const asset = await readReferenceFoodAsset();
+  loadedCatalog ??= decodeReferenceCatalog(asset);
   return loadedCatalog;
 }
 
