@@ -164,7 +164,7 @@ test('the bar leads back to a recording that continues on another screen', async
 }) => {
   await launchAndRecord(phone, account);
   await phone.tap('Assessment');
-  await phone.tap('Return to the consultation with Ana Ribeiro');
+  await phone.tapRow('Recording · Ana Ribeiro');
   await phone.expectText('Stops by itself at 90:00');
 });
 

@@ -27,7 +27,8 @@ defineScene('consultation-record', async ({ phone, t, demo, capture }) => {
   await capture('bar');
   await phone.tap(t('consultations.bar.pause'));
   await capture('bar-paused');
-  await phone.tap(t('consultations.bar.open', { name: 'Ana Ribeiro' }));
+  await phone.tapRow(t('consultations.recorder.paused'));
+  await phone.getText(t('consultations.recorder.paused')).scrollIntoViewIfNeeded();
   await capture('paused');
   await phone.tap(t('consultations.recorder.resume'));
   await phone.expectText(t('consultations.status.recording'));

@@ -3,7 +3,7 @@ import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { colors, radii, spacing, tones, TOUCH_TARGET } from '../../constants/theme';
+import { colors, radii, spacing, tones, TOUCH_TARGET, type ColorName } from '../../constants/theme';
 import { ConsultationContext, useRecordingManager } from '../../context/ConsultationContext';
 import type { ActiveRecording, Recording } from '../../domain/recording';
 import { joinCaption } from '../../helpers/text';
@@ -21,9 +21,9 @@ import { IconButton } from '../IconButton';
 import { Notice } from '../Notice';
 import { Touchable } from '../Touchable';
 
-function ElapsedTime() {
+function ElapsedTime({ color }: { color: ColorName }) {
   return (
-    <AppText variant="bodyStrong" color="summaryText" style={styles.time}>
+    <AppText variant="bodyStrong" color={color} style={styles.time}>
       {useElapsedTime()}
     </AppText>
   );
@@ -39,29 +39,30 @@ function ActiveRecordingBar({ active, onOpen }: { active: ActiveRecording; onOpe
     isPaused ? session.startRecording(active.recording, notification) : session.pauseRecording(),
   );
   const status = t(isPaused ? 'consultations.recorder.paused' : 'consultations.status.recording');
+  const tone = isPaused ? 'warning' : 'danger';
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, { backgroundColor: tones[tone].tint }]}>
       <Touchable
-        aria-label={t('consultations.bar.open', { name })}
+        accessibilityHint={t('consultations.bar.open')}
         onPress={() => onOpen()}
         style={styles.link}
       >
-        <View style={[styles.indicator, isPaused && styles.pausedIndicator]}>
+        <View style={[styles.indicator, { backgroundColor: colors[tone] }]}>
           <Icon
             name={isPaused ? 'microphone-off' : 'microphone'}
             size={16}
-            color={isPaused ? tones.warning.text : colors.onPrimary}
+            color={colors.onPrimary}
           />
         </View>
-        <AppText variant="label" color="summarySecondaryText" numberOfLines={1} style={styles.text}>
+        <AppText variant="label" color={tone} numberOfLines={1} style={styles.text}>
           {joinCaption(status, name)}
         </AppText>
-        <ElapsedTime />
+        <ElapsedTime color={tone} />
       </Touchable>
       <IconButton
         isPlain
         icon={isPaused ? 'play' : 'pause'}
-        color={colors.summaryText}
+        color={colors[tone]}
         label={t(isPaused ? 'consultations.bar.resume' : 'consultations.bar.pause')}
         onPress={toggle.run}
       />
@@ -110,8 +111,7 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    borderRadius: radii.button,
-    backgroundColor: colors.summary,
+    borderRadius: radii.input,
   },
   link: {
     flex: 1,
@@ -121,8 +121,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  indicator: { padding: 5, borderRadius: radii.pill, backgroundColor: colors.danger },
-  pausedIndicator: { backgroundColor: tones.warning.tint },
+  indicator: { padding: 5, borderRadius: radii.pill },
   text: { flex: 1 },
   time: { fontVariant: ['tabular-nums'] },
 });

@@ -55,7 +55,7 @@ export const consultations = {
     },
   },
   bar: {
-    open: 'Return to the consultation with {{name}}',
+    open: 'Returns to the consultation',
     pause: 'Pause recording',
     resume: 'Resume recording',
     recovered: 'A recording was interrupted.',

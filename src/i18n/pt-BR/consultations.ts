@@ -58,7 +58,7 @@ export const consultations: typeof en.consultations = {
     },
   },
   bar: {
-    open: 'Voltar à consulta de {{name}}',
+    open: 'Volta para a consulta',
     pause: 'Pausar gravação',
     resume: 'Retomar gravação',
     recovered: 'Uma gravação foi interrompida.',
