@@ -1,7 +1,7 @@
 export const consultations = {
   title: 'Consultation',
   consentGiven: 'consent given {{time}}',
-  minutes: '{{minutes}} min',
+  minutes: '{{minutes}}\u00a0min',
   typed: 'Typed',
   assessment: 'Assessment',
   mealPlan: 'Meal plan',
@@ -117,10 +117,10 @@ export const consultations = {
     empty: 'Nothing to compare yet',
     emptyCaption: 'The last summary and the weight change will show here.',
     lastSummary: 'Last summary',
-    weightDown: 'Weight down {{amount}} kg',
-    weightUp: 'Weight up {{amount}} kg',
+    weightDown: 'Weight down {{amount}}\u00a0kg',
+    weightUp: 'Weight up {{amount}}\u00a0kg',
     weightSame: 'Weight unchanged',
-    weightRange: '{{from}} → {{to}} kg since {{date}}',
+    weightRange: '{{from}} → {{to}}\u00a0kg since {{date}}',
   },
   editor: {
     notes: 'Notes',

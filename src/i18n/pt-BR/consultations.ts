@@ -3,7 +3,7 @@ import type * as en from '../en/consultations';
 export const consultations: typeof en.consultations = {
   title: 'Consulta',
   consentGiven: 'consentiu às {{time}}',
-  minutes: '{{minutes}} min',
+  minutes: '{{minutes}}\u00a0min',
   typed: 'Digitada',
   assessment: 'Avaliação',
   mealPlan: 'Plano',
@@ -124,10 +124,10 @@ export const consultations: typeof en.consultations = {
     empty: 'Ainda não há o que comparar',
     emptyCaption: 'O último resumo e a variação de peso aparecerão aqui.',
     lastSummary: 'Último resumo',
-    weightDown: 'Perdeu {{amount}} kg',
-    weightUp: 'Ganhou {{amount}} kg',
+    weightDown: 'Perdeu {{amount}}\u00a0kg',
+    weightUp: 'Ganhou {{amount}}\u00a0kg',
     weightSame: 'Peso mantido',
-    weightRange: '{{from}} → {{to}} kg desde {{date}}',
+    weightRange: '{{from}} → {{to}}\u00a0kg desde {{date}}',
   },
   editor: {
     notes: 'Anotações',

@@ -39,7 +39,7 @@ export function TranscriptionCard({ consultation, phaseName }: Props) {
       title={t(`consultations.${phaseName}.title`)}
       message={t(`consultations.${phaseName}.message`)}
     >
-      <Columns minimumWidth={76} gap={spacing.xs}>
+      <Columns minimumWidth={90} gap={spacing.xs}>
         <SummaryTile
           label={t('consultations.steps.recorded')}
           value={formatElapsedTime(consultation.durationSec)}
