@@ -19,8 +19,8 @@ test('a half rounds up in decimal arithmetic', () => {
 });
 
 test.each([
-  ['en', '1,235 kcal'],
-  ['pt-BR', '1.235 kcal'],
+  ['en', '1,235\u00a0kcal'],
+  ['pt-BR', '1.235\u00a0kcal'],
 ] as const)('950 g at 130 kcal per 100 g is shown in %s as %s', (language, expected) => {
   const { t } = createI18n(language);
   const options = { language, t, timeZone: 'UTC', currency: 'BRL', today: '2027-01-11' };

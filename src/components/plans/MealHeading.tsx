@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
   text: { flex: 1 },
   stackedTrailing: { alignItems: 'flex-start' },
 });

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
 import { Form } from '../../../components/form/Form';
 import { FormSection } from '../../../components/form/FormSection';
 import { FormText } from '../../../components/form/FormText';

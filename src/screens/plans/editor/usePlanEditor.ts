@@ -51,13 +51,15 @@ export function usePlanEditor({ patient, activePlan, storedDraft }: PlanEditorOp
   }));
   const defaultStartDate = baseline.details.startDate;
   const [editor] = useState(() => new MealEditor(storedDraft ?? baseline));
+  /** The editor stays on screen, and can be tapped, while it animates away. */
+  const [isClosing, setIsClosing] = useState(false);
   const schema = useMemo(() => createDetailsSchema(t, validators), [t, validators]);
 
   const form = useForm({
     initialValues: storedDraft ? restoreDetails(storedDraft, defaultStartDate) : baseline.details,
     schema,
     async onSubmit(output) {
-      if (editor.focusInvalidAmount()) {
+      if (isClosing || editor.focusInvalidAmount()) {
         return;
       }
       const values = { ...toPlanFields(output), meals: editor.getMeals() };
@@ -86,6 +88,7 @@ export function usePlanEditor({ patient, activePlan, storedDraft }: PlanEditorOp
   const draft = useDraftAutosave(patientId, editor, buildDraft);
 
   async function showSavedPlan(plan: Plan, message: string): Promise<void> {
+    setIsClosing(true);
     await draft.discardDraft();
     showToast(message);
     navigation.popTo('PlanVersion', { patientId, planId: plan.id });
@@ -107,6 +110,7 @@ export function usePlanEditor({ patient, activePlan, storedDraft }: PlanEditorOp
     weightKg,
     hasEdits: useStore(editor.state, differsFromBaseline),
     /** A version was saved elsewhere after these edits began. */
-    isOutdated: !form.isSubmitting && baseline.basePlanId !== (activePlan?.id ?? null),
+    isOutdated:
+      !form.isSubmitting && !isClosing && baseline.basePlanId !== (activePlan?.id ?? null),
   };
 }
