@@ -1,4 +1,5 @@
 import type { ApiSession } from '../../dev/seed/apiSession';
+import { openNewConsultation, startRecording } from '../support/consultations';
 import { expect, PASSWORD, test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
 import { returnFromBackground, signIn } from '../support/security';
@@ -53,6 +54,22 @@ test('an unsaved form survives the lock', async ({ phone, account }) => {
   await phone.setControl('unlockPrompt', 'success');
   await phone.tap('Unlock');
   await expect(phone.getField('Goal')).toHaveValue('Run a marathon');
+});
+
+test('a recording continues behind the lock', async ({ phone, account }) => {
+  await account.saveRecord('patients', ANA);
+  await phone.launch(account);
+  await openNewConsultation(phone, ANA.name);
+  await startRecording(phone);
+  await phone.setControl('unlockPrompt', 'cancelled');
+  await returnFromBackground(phone, '6 minutes');
+  await phone.expectText(LOCK_TITLE);
+  const timer = phone.page.getByRole('timer', { includeHidden: true }).last();
+  await expect(timer).not.toHaveText(await timer.innerText());
+  await phone.setControl('unlockPrompt', 'success');
+  await phone.tap('Unlock');
+  await phone.tap('Stop');
+  await expect(phone.getField('Transcript')).toHaveValue(/^This is a sample transcript/);
 });
 
 test('the lock covers an open sheet, which is still open afterwards', async ({

@@ -21,7 +21,7 @@ defineScene('account', async ({ phone, t, demo, capture }) => {
   await phone.setControl('storage', 'stalled');
   await phone.tapRow(t('account.export.practice'));
   await phone.tapRow(t('account.export.html'));
-  await phone.expectText(t('account.export.preparing'));
+  await phone.expectText(new RegExp(`^${t('account.export.preparing')}`));
   await phone.setControl('connection', 'offline');
   await capture('exporting-offline');
   await phone.setControl('storage', 'working');

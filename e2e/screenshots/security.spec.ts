@@ -40,7 +40,12 @@ defineScene('patient-deletion', async ({ phone, t, demo, capture }) => {
 });
 
 defineScene('error-boundary', async ({ phone, t, account, capture }) => {
-  const patient = { name: 'Ana Ribeiro', birthDate: '1990-03-15', sex: 'F', heightCm: 170 } as const;
+  const patient = {
+    name: 'Ana Ribeiro',
+    birthDate: '1990-03-15',
+    sex: 'F',
+    heightCm: 170,
+  } as const;
   await account.saveRecord('patients', patient);
   await phone.launch(account);
   await phone.openTab(t('tabs.patients'));

@@ -11,6 +11,9 @@ export type PatientRecord = { patient: ExportedPatient } & {
   [R in PatientResource]: RecordOf<R>[];
 };
 
+/** Receives a whole number from 0 to 100. */
+export type ProgressListener = (percent: number) => void;
+
 export async function readRecords<R extends Resource>(
   state: LocalState,
   resource: R,
@@ -50,10 +53,13 @@ export async function readPatientRecord(
 export async function mapPatientRecords<Output>(
   state: LocalState,
   convertRecord: (record: PatientRecord) => Output,
+  onProgress?: ProgressListener,
 ): Promise<Output[]> {
   const outputs: Output[] = [];
-  for (const patient of sortByName(await readRecords(state, 'patients'))) {
+  const patients = sortByName(await readRecords(state, 'patients'));
+  for (const patient of patients) {
     outputs.push(convertRecord(await readPatientRecord(state, patient)));
+    onProgress?.(Math.floor((100 * outputs.length) / patients.length));
   }
   return outputs;
 }

@@ -14,7 +14,7 @@ export const account = {
     done: 'Patient deleted',
   },
   wrongPassword: 'Wrong password',
-  needsConnection: 'This change cannot wait offline. Connect to continue.',
+  needsConnection: 'This change needs a connection.',
   password: {
     title: 'Change password',
     section: 'Your password',
@@ -56,6 +56,7 @@ export const account = {
     jsonCaption: 'Every field, for another system',
     sensitive: 'The file holds health data and is not encrypted. Keep it somewhere safe.',
     preparing: 'Preparing the file…',
+    progress: 'Preparing the file… {{percent}}%',
     recordFile: 'record',
     incompleteTitle: 'Still downloading',
     incompleteMessage:

@@ -16,7 +16,7 @@ export const account: typeof en.account = {
     done: 'Paciente excluído',
   },
   wrongPassword: 'Senha incorreta',
-  needsConnection: 'Esta alteração não funciona offline. Conecte-se para continuar.',
+  needsConnection: 'Esta alteração precisa de conexão.',
   password: {
     title: 'Alterar senha',
     section: 'Sua senha',
@@ -58,6 +58,7 @@ export const account: typeof en.account = {
     jsonCaption: 'Todos os campos, para outro sistema',
     sensitive: 'O arquivo tem dados de saúde e não é criptografado. Guarde-o em local seguro.',
     preparing: 'Preparando o arquivo…',
+    progress: 'Preparando o arquivo… {{percent}}%',
     recordFile: 'prontuário',
     incompleteTitle: 'Ainda baixando',
     incompleteMessage:

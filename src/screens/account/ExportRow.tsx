@@ -9,13 +9,16 @@ import { colors } from '../../constants/theme';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useSyncClient } from '../../context/SessionContext';
 import { useAction } from '../../hooks/useAction';
+import type { ProgressListener } from '../../sync/exportReader';
+
+type ShareExport = (onProgress: ProgressListener) => Promise<void>;
 
 interface Props {
   title: string;
   caption: string;
   documentFormat: Omit<MenuAction, 'onPress'>;
-  shareDocument(): Promise<void>;
-  shareData(): Promise<void>;
+  shareDocument: ShareExport;
+  shareData: ShareExport;
 }
 
 /** A row that asks for the format of an export, and shows progress while it is made. */
@@ -24,8 +27,12 @@ export function ExportRow({ title, caption, documentFormat, shareDocument, share
   const { askConfirmation } = useFeedback();
   const { state } = useSyncClient();
   const [isChoosing, setIsChoosing] = useState(false);
+  const [percent, setPercent] = useState(0);
+  const progressCaption =
+    percent > 0 ? t('account.export.progress', { percent }) : t('account.export.preparing');
 
-  const { run: runExport, isRunning } = useAction(async (shareFile: () => Promise<void>) => {
+  const { run: runExport, isRunning } = useAction(async (shareExport: ShareExport) => {
+    setPercent(0);
     const canExport =
       state.snapshots.getState().hasSynced ||
       (await askConfirmation({
@@ -34,7 +41,7 @@ export function ExportRow({ title, caption, documentFormat, shareDocument, share
         confirmLabel: t('account.export.exportAnyway'),
       }));
     if (canExport) {
-      await shareFile();
+      await shareExport(setPercent);
     }
   });
 
@@ -42,7 +49,7 @@ export function ExportRow({ title, caption, documentFormat, shareDocument, share
     <>
       <ListRow
         title={title}
-        caption={isRunning ? t('account.export.preparing') : caption}
+        caption={isRunning ? progressCaption : caption}
         leading={<IconDisc icon="export-variant" />}
         trailing={isRunning && <ActivityIndicator color={colors.primary} aria-hidden />}
         hasChevron={!isRunning}

@@ -4,6 +4,7 @@ import { useFormatter } from '../../context/FormatterContext';
 import { useSyncClient } from '../../context/SessionContext';
 import { createFileStem } from '../../helpers/fileName';
 import { useProfile } from '../../hooks/useRecords';
+import type { ProgressListener } from '../../sync/exportReader';
 import { renderPracticeDocument } from './export/documentExport';
 import { serializePractice } from './export/jsonExport';
 import { ExportRow } from './ExportRow';
@@ -17,8 +18,8 @@ export function PracticeExportRow() {
   const fileStem = createFileStem(t('common.appName'), profile.name, formatter.today);
 
   // A large practice runs to thousands of pages, which is too many for the phone's PDF renderer.
-  async function shareDocument() {
-    const { markup } = await renderPracticeDocument({ t, formatter }, profile, state);
+  async function shareDocument(onProgress: ProgressListener) {
+    const { markup } = await renderPracticeDocument({ t, formatter }, profile, state, onProgress);
     await sharing.shareFile({
       fileName: `${fileStem}.html`,
       mimeType: 'text/html',
@@ -26,8 +27,8 @@ export function PracticeExportRow() {
     });
   }
 
-  async function shareData() {
-    const content = await serializePractice(state, profile);
+  async function shareData(onProgress: ProgressListener) {
+    const content = await serializePractice(state, profile, onProgress);
     await sharing.shareFile({
       fileName: `${fileStem}.json`,
       mimeType: 'application/json',

@@ -3,7 +3,12 @@ import { MACROS } from '../../../domain/nutrients';
 import { html, type Html } from '../../../helpers/html';
 import { renderPrintDocument } from '../../../helpers/printDocument';
 import { joinCaption, sortByName } from '../../../helpers/text';
-import { mapPatientRecords, readRecords, type PatientRecord } from '../../../sync/exportReader';
+import {
+  mapPatientRecords,
+  readRecords,
+  type PatientRecord,
+  type ProgressListener,
+} from '../../../sync/exportReader';
 import type { LocalState } from '../../../sync/localState';
 import type { Food, Profile } from '../../../types/records';
 import { EXPORT_STYLES, renderSection, renderTable, type DocumentContext } from './documentParts';
@@ -51,14 +56,16 @@ export async function renderPracticeDocument(
   context: DocumentContext,
   profile: Profile,
   state: LocalState,
+  onProgress?: ProgressListener,
 ): Promise<Html> {
   const { t } = context;
-  const chapters = await mapPatientRecords(state, record => ({
+  const renderChapter = (record: PatientRecord) => ({
     link: html`<p><a href="#${record.patient.id}">${record.patient.name}</a></p>`,
     content: html`<section class="chapter" id="${record.patient.id}">
       ${renderPatientRecord(context, record)}
     </section>`,
-  }));
+  });
+  const chapters = await mapPatientRecords(state, renderChapter, onProgress);
   const foods = renderFoods(context, await readRecords(state, 'foods'));
   const templates = sortByName(await readRecords(state, 'planTemplates')).map(template =>
     renderPlan(context, template),

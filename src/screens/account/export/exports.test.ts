@@ -98,6 +98,16 @@ test('the practice file has a member for every resource', async () => {
   expect(RESOURCES.filter(resource => !memberNames.includes(resource))).toEqual([]);
 });
 
+test('progress is reported after each patient', async () => {
+  const onProgress = jest.fn();
+  await serializePractice(
+    await loadState({ patients: [patient, buildPatient()] }),
+    profile,
+    onProgress,
+  );
+  expect(onProgress.mock.calls).toEqual([[50], [100]]);
+});
+
 test('an empty practice gives a valid file', async () => {
   const content = await serializePractice(await loadState({ patients: [] }), profile);
   expect(JSON.parse(content).patients).toEqual([]);

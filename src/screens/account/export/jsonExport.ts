@@ -1,5 +1,10 @@
 /** The data files. Their records have the API's field names. */
-import { mapPatientRecords, readRecords, type PatientRecord } from '../../../sync/exportReader';
+import {
+  mapPatientRecords,
+  readRecords,
+  type PatientRecord,
+  type ProgressListener,
+} from '../../../sync/exportReader';
 import type { LocalState } from '../../../sync/localState';
 import type { Profile } from '../../../types/records';
 
@@ -14,7 +19,11 @@ export function serializePatient(profile: Profile, record: PatientRecord): strin
 }
 
 /** Each patient is serialised as it is read, onto a line of its own. */
-export async function serializePractice(state: LocalState, profile: Profile): Promise<string> {
+export async function serializePractice(
+  state: LocalState,
+  profile: Profile,
+  onProgress?: ProgressListener,
+): Promise<string> {
   const library = {
     ...describeFile(profile),
     foods: await readRecords(state, 'foods'),
@@ -23,6 +32,6 @@ export async function serializePractice(state: LocalState, profile: Profile): Pr
   const members = Object.entries(library).map(
     ([name, value]) => `"${name}": ${JSON.stringify(value)}`,
   );
-  const patients = await mapPatientRecords(state, record => JSON.stringify(record));
+  const patients = await mapPatientRecords(state, record => JSON.stringify(record), onProgress);
   return `{\n${members.join(',\n')},\n"patients": [\n${patients.join(',\n')}\n]\n}\n`;
 }
