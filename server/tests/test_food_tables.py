@@ -39,6 +39,11 @@ def test_accents_survive_the_encoding(encoding):
     assert [food[0] for food in read_foods(*lines, encoding=encoding)] == names
 
 
+@pytest.mark.parametrize("name", ["Grão-de-bico, cru", "Açúcar, refinado", "Vehnämylly"])
+def test_a_windows_file_with_one_accented_name_is_decoded(name):
+    assert read_foods(HEADER, f"{name};130;2,7;28;0,3", encoding="cp1252")[0][0] == name
+
+
 @pytest.mark.parametrize(
     "header_lines",
     [

@@ -12,7 +12,7 @@ PLAIN_NUMBER = re.compile(r"[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d{1,2})?", re.I)
 GROUPED_NUMBER = re.compile(r"([1-9]\d{0,2}([., '])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?")
 WEIGHT_IN_TEXT = re.compile(r"(?<![\d.,])(\d+(?:[.,]\d+)?) ?(?:g|gr|grams?|gramas?)\b", re.I)
 ASCII_PUNCTUATION = str.maketrans("\u2212\uff0e\uff0c\u2019", "-.,'")
-INVISIBLE_CHARACTERS = re.compile(r"[\x00-\x08\x0e-\x1b\x7f\u200b\ufeff]")
+INVISIBLE_CHARACTERS = re.compile(r"[\x00-\x08\x0e-\x1b\x7f\u200b\ud800-\udfff\ufeff]")
 
 
 def clean_cell(value: object) -> str:

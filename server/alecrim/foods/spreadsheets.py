@@ -2,6 +2,7 @@
 
 import csv
 import io
+import re
 import zipfile
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
@@ -23,7 +24,13 @@ MAXIMUM_SHEET_COUNT = 10
 HEADER_SEARCH_ROW_COUNT = 50
 DELIMITERS = ",;\t|"
 DELIMITER_SAMPLE_LINE_COUNT = 200
-ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_32", "cp1252", "mac_roman", "cp850"]
+UNICODE_ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_32"]
+# What Excel writes on Windows, on older Macs and as "CSV (MS-DOS)", most common first.
+LEGACY_ENCODINGS = ["cp1252", "mac_roman", "cp850"]
+UNEXPECTED_CHARACTER = re.compile(
+    r"[^\x00-\x7fáàâãäåçéèêëíîïñóôõöúûüß\xa0°ºª¹²³µ¼½¾®™†•…€\u2013\u2014\u2018\u2019\u201c\u201d]",
+    re.IGNORECASE,
+)
 
 FileProblem = Literal["unreadable_file", "no_table", "too_many_rows", "workbook_too_large"]
 
@@ -75,11 +82,21 @@ def count_numeric_cells(sample: str, delimiter: str) -> int:
     return sum(parse_amount(cell.strip()) is not None for cell in cells)
 
 
+def decode_text(content: bytes) -> str:
+    # Only UTF-16 and UTF-32 text has NUL bytes; other text can pass for UTF-16 by accident.
+    encodings = UNICODE_ENCODINGS if b"\x00" in content else ["utf_8"]
+    match = charset_normalizer.from_bytes(content, cp_isolation=encodings, threshold=1).best()
+    if match is not None:
+        return str(match)
+    # charset_normalizer confuses these on short files, reading "Feijão" as "Feij„o".
+    candidates = (content.decode(encoding, errors="replace") for encoding in LEGACY_ENCODINGS)
+    return min(candidates, key=lambda text: len(UNEXPECTED_CHARACTER.findall(text)))
+
+
 def read_delimited_text(content: bytes) -> Iterator[Sheet]:
-    decoded = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=0.5).best()
-    if decoded is None or "\x00" in str(decoded):
+    text = decode_text(content)
+    if "\x00" in text:
         raise SpreadsheetError("unreadable_file", "The file is neither text nor a workbook")
-    text = str(decoded)
     # csv.Sniffer is misled by titles and decimal commas. The right delimiter isolates the numbers.
     sample = "".join(islice(io.StringIO(text, newline=""), DELIMITER_SAMPLE_LINE_COUNT))
     delimiter = max(DELIMITERS, key=lambda candidate: count_numeric_cells(sample, candidate))

@@ -56,6 +56,6 @@ export const foods = {
     newSubtitle: 'Saved to My foods and added to the plan',
     noResultsMessage: 'Check the spelling, or create this food.',
     create: 'Create food',
-    allergyNote: 'Flags go by the food’s name. Check the ingredients of the others too.',
+    allergyNote: 'Flags use only the name. Always check the ingredients.',
   },
 };

@@ -59,7 +59,6 @@ export const foods: typeof en.foods = {
     newSubtitle: 'Fica em Meus alimentos e entra no plano',
     noResultsMessage: 'Confira a grafia ou crie este alimento.',
     create: 'Criar alimento',
-    allergyNote:
-      'Os alertas usam só o nome do alimento. Confira também os ingredientes dos outros.',
+    allergyNote: 'Os alertas usam só o nome. Confira os ingredientes.',
   },
 };
