@@ -22,7 +22,7 @@ test.each([
   ['06:00', 'Breakfast'],
   ['07:30', 'Breakfast'],
   ['07:31', 'Dinner'],
-  ['19:31', undefined],
+  ['19:31', 'Breakfast'],
 ])('at %s the next meal is %s', (time, expected) => {
   const meals = [
     buildMeal({ name: 'Dinner', time: '19:30' }),

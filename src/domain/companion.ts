@@ -13,9 +13,10 @@ export function sortMealsByTime(meals: readonly Meal[]): Meal[] {
   return [...meals].sort((left, right) => compareText(left.time, right.time));
 }
 
-/** The earliest meal at or after `time`; none once the day's last meal has passed. */
+/** The earliest meal at or after `time`, or tomorrow's first once the last has passed. */
 export function findNextMeal(meals: readonly Meal[], time: ClockTime): Meal | undefined {
-  return sortMealsByTime(meals).find(meal => meal.time >= time);
+  const sortedMeals = sortMealsByTime(meals);
+  return sortedMeals.find(meal => meal.time >= time) ?? sortedMeals[0];
 }
 
 function getEndTimestamp({ start, durationMin }: CompanionAppointment): number {

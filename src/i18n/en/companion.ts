@@ -17,7 +17,7 @@ export const companion = {
     since: 'since {{date}}',
     starts: 'starts on {{date}}',
     emptyTitle: 'No plan yet',
-    emptyMessage: 'It appears here as soon as {{name}} saves it.',
+    emptyMessage: 'Your meals appear here as soon as {{name}} saves your plan.',
   },
   appointments: {
     title: 'Upcoming appointments',
@@ -41,9 +41,10 @@ export const companion = {
         'Let {{name}} see the active energy that your watch records in {{store}} each day.',
       noWatchData:
         'Nothing from a watch in the last 14 days. Wear it, and check that its app sends active energy to {{store}}.',
-      denied: 'Alecrim may not read active energy. Allow it in {{store}}, then come back.',
+      denied:
+        'Alecrim has no permission to read active energy. Allow it in {{store}}, then come back.',
       deniedOrEmpty:
-        'Either Alecrim may not read active energy, or there is none from the last 14 days. In {{store}}, tap your picture, Apps, Alecrim and allow Active Energy. Then check that your watch is recording.',
+        'Either Alecrim has no permission to read active energy, or there is none from the last 14 days. In {{store}}, tap your picture, Apps, Alecrim and allow Active Energy. Then check that your watch is recording.',
       unavailable:
         '{{store}} is missing or out of date on this phone. Your plan and appointments work without it.',
       failed: '{{store}} did not respond. Try again in a moment.',

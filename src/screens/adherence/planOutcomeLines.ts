@@ -11,7 +11,7 @@ import type { Formatter } from '../../helpers/formatter';
 import { joinCaption } from '../../helpers/text';
 import type { ActivityDay, Assessment } from '../../types/records';
 
-const NAMED_FOOD_COUNT = 2;
+const NAMED_FOOD_COUNT = 3;
 
 export interface OutcomeLine {
   icon: IconName;
