@@ -6,7 +6,7 @@ export const adherence: typeof en.adherence = {
     met: 'Na meta',
     exceeded: 'Acima',
     noData: 'Sem dados',
-    noTarget: 'Sem meta definida',
+    noTarget: 'Sem meta',
   },
   dayCount: '{{count}} dias',
   chart: 'Gráfico de barras do gasto ativo diário em relação à meta',

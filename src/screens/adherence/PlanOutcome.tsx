@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { colors, radii, spacing } from '../../constants/theme';
@@ -10,12 +10,13 @@ import type { Plan } from '../../types/records';
 import { describeChanges, describePeriod, type OutcomeLine } from './planOutcomeLines';
 
 function LineGroup({ title, lines }: { title: string; lines: OutcomeLine[] }) {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.group}>
       <AppText variant="smallLabel">{title}</AppText>
       {lines.map(({ icon, text }) => (
         <View key={icon} style={styles.line}>
-          <Icon name={icon} size={16} color={colors.secondaryText} />
+          <Icon name={icon} size={16 * fontScale} color={colors.secondaryText} />
           <AppText variant="small" color="secondaryText" style={styles.text}>
             {text}
           </AppText>
