@@ -61,6 +61,8 @@ defineScene('schedule-loading', async ({ phone, t, demo, capture }) => {
   await phone.setControl('storage', 'stalled');
   await phone.pickDateOrTime(t('schedule.goToDate'), demo.getDate(-50));
   await capture('grid');
+  await phone.openTab(t('tabs.finance'));
+  await capture('finance');
 });
 
 defineScene('home-new', async ({ phone, t, account, capture }) => {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radii, spacing, tones } from '../../constants/theme';
 import { useFormatter } from '../../context/FormatterContext';
 import type { DayBlock } from '../../domain/dayLayout';
 import { toWallClock } from '../../helpers/calendar';
-import { getFirstName, joinCaption } from '../../helpers/text';
+import { getFirstName, getInitials, joinCaption } from '../../helpers/text';
 import { useRecordSyncState } from '../../hooks/useQueue';
 import { useRecord } from '../../hooks/useRecords';
 import { AppText } from '../AppText';
@@ -13,6 +13,8 @@ import { Touchable } from '../Touchable';
 import { STATUS_APPEARANCES, useAppointmentTexts } from './appointmentAppearance';
 
 const SYNC_ICONS = { waiting: 'cloud-upload-outline', failed: 'alert-circle-outline' } as const;
+/** The screen width, at normal text size, from which a week's column fits a first name. */
+const FIRST_NAME_MINIMUM_WIDTH = 375;
 
 interface Props {
   block: DayBlock;
@@ -28,6 +30,7 @@ export function AppointmentBlock({ block, minuteHeight, isCompact, onPress }: Pr
   const { t } = useTranslation();
   const { timeZone, formatDay } = useFormatter();
   const { formatCaption } = useAppointmentTexts();
+  const { width, fontScale } = useWindowDimensions();
   const name = useRecord('patients', appointment.patientId)?.name ?? '';
   const syncState = useRecordSyncState(appointment.id);
 
@@ -40,6 +43,7 @@ export function AppointmentBlock({ block, minuteHeight, isCompact, onPress }: Pr
   const statusText = t(`schedule.status.${status}`);
   const nameStyle = [{ color }, status === 'cancelled' && styles.cancelled];
   const caption = joinCaption(formatCaption(appointment), syncText);
+  const fitsFirstName = width / fontScale / columnCount >= FIRST_NAME_MINIMUM_WIDTH;
   const dayText = formatDay(toWallClock(appointment.start, timeZone).date);
 
   return (
@@ -61,7 +65,7 @@ export function AppointmentBlock({ block, minuteHeight, isCompact, onPress }: Pr
       >
         {isCompact ? (
           <AppText variant="smallLabel" numberOfLines={1} style={nameStyle}>
-            {getFirstName(name)}
+            {fitsFirstName ? getFirstName(name) : getInitials(name)}
           </AppText>
         ) : (
           <View style={styles.texts}>

@@ -12,7 +12,9 @@ import { SwipeArea, type SwipeDirection } from './SwipeArea';
 export const HOUR_LABEL_WIDTH = 44;
 
 const HOUR_HEIGHTS = { day: 88, week: 60 };
-const MAXIMUM_LABEL_SCALE = 1.15;
+/** Above this text scale, `08:00` no longer fits its column and is shown as `08`. */
+const FULL_LABEL_MAXIMUM_SCALE = 1.15;
+const LABEL_MAXIMUM_SCALE = 2;
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 
 interface Props extends GridHandlers {
@@ -28,6 +30,7 @@ export function TimeGrid({ days, onSwipe, ...handlers }: Props) {
   const isWeek = days.length > 1;
   const hourHeight = HOUR_HEIGHTS[isWeek ? 'week' : 'day'] * Math.max(fontScale, 1);
   const minuteHeight = hourHeight / MINUTES_PER_HOUR;
+  const labelLength = (fontScale > FULL_LABEL_MAXIMUM_SCALE ? 'HH' : 'HH:mm').length;
   const period = days.map(day => day.date).join();
 
   function scrollToAppointments() {
@@ -61,10 +64,10 @@ export function TimeGrid({ days, onSwipe, ...handlers }: Props) {
             key={hour}
             variant="small"
             color="secondaryText"
-            maxFontSizeMultiplier={MAXIMUM_LABEL_SCALE}
+            maxFontSizeMultiplier={LABEL_MAXIMUM_SCALE}
             style={{ height: hourHeight }}
           >
-            {toClockTime(hour * MINUTES_PER_HOUR)}
+            {toClockTime(hour * MINUTES_PER_HOUR).slice(0, labelLength)}
           </AppText>
         ))}
       </View>

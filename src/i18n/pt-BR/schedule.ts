@@ -9,7 +9,7 @@ export const schedule: typeof en.schedule = {
     price: 'Preço',
     status: 'Situação',
   },
-  type: { first: '1ª consulta', return: 'Retorno', online: 'Online' },
+  type: { first: '1ª\u00a0consulta', return: 'Retorno', online: 'Online' },
   status: {
     scheduled: 'Agendada',
     attended: 'Realizada',
