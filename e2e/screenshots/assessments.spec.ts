@@ -110,3 +110,40 @@ defineScene('evolution-years', async ({ phone, t, demo, capture }) => {
   await phone.tap(t('evolution.report.share'));
   await capturePdf(phone, 'progress-report-long');
 });
+
+async function openEnergyNeeds(phone: Phone, patientName: string) {
+  await phone.openPatient(patientName);
+  await phone.tapRow(phone.t('overview.plan.create'));
+  await phone.tap(phone.t('plans.details.energyNeeds'));
+}
+
+defineScene('energy', async ({ phone, t, demo, capture }) => {
+  const { bruno, clara } = demo.patients;
+  const child = await demo.api.saveRecord('patients', {
+    name: 'Alex Moura',
+    birthDate: demo.getDate(-3500),
+    sex: 'other',
+    heightCm: 130,
+  });
+  const measures = { date: demo.getDate(-1), weightKg: 30, heightCm: 130 };
+  await demo.api.saveRecord('assessments', { patientId: child.id, ...measures });
+
+  await phone.launch(demo.api);
+  await openEnergyNeeds(phone, bruno.name);
+  await phone.chooseRadio(t('energyNeeds.goals.gain'));
+  await capture('goal');
+  await scrollToText(phone, t('energyNeeds.restingEnergy'));
+  await capture('equations');
+
+  await phone.restart();
+  await openEnergyNeeds(phone, child.name);
+  await phone.expectText(t('energyNeeds.unavailable.needsSex'));
+  await capture('coefficients');
+  await phone.chooseRadio(t('patients.sex.F'));
+  await capture('child');
+
+  await phone.restart();
+  await openEnergyNeeds(phone, clara.name);
+  await phone.expectText(t('energyNeeds.empty.message'));
+  await capture('empty');
+});

@@ -34,6 +34,11 @@ test.each([
   expect(calculateRestingEnergy(equation, { ...inputs, sex: null }).status).toBe(expected);
 });
 
+test('an equation outside its ages does not ask for coefficients', () => {
+  const { status } = calculateRestingEnergy('mifflinStJeor', { ...inputs, age: 9, sex: null });
+  expect(status).toBe('outsideAges');
+});
+
 test('Cunningham needs a lean mass', () => {
   const { status } = calculateRestingEnergy('cunningham', { ...inputs, leanMassKg: null });
   expect(status).toBe('needsLeanMass');

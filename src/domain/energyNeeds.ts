@@ -92,12 +92,13 @@ export function calculateRestingEnergy(
     return calculateCunningham(inputs);
   }
   const { sex, age, weightKg, heightCm } = inputs;
-  if (sex === null) {
-    return { status: 'needsSex' };
-  }
-  const band = AGE_BANDS[equation][sex].find(({ fromAge }) => age >= fromAge);
+  // An equation covers the same ages for both sexes, so the age is checked even without a sex.
+  const band = AGE_BANDS[equation][sex ?? 'F'].find(({ fromAge }) => age >= fromAge);
   if (!band) {
     return { status: 'outsideAges' };
+  }
+  if (sex === null) {
+    return { status: 'needsSex' };
   }
   const { constant, perKg, perCm = 0, perYear = 0 } = band;
   const kcal = new Big(constant)

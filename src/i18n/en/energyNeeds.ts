@@ -4,6 +4,7 @@ export const energyNeeds = {
   kcal: '{{kcal}} kcal',
   kcalPerKg: '{{kcal}} kcal per kg',
   expenditure: 'Daily expenditure',
+  expenditureBasis: 'Resting × {{factor}}',
   target: 'Daily target',
   restingEnergy: 'Resting energy',
   equations: {

@@ -1,7 +1,7 @@
 export const history = {
-  assessmentCaption: '{{date}} · {{weight}} · BMI\u00a0{{bmi}}',
-  planCaption: '{{date}} · Plan\u00a0v{{version}} · {{kcal}}\u00a0kcal',
-  activePlanCaption: '{{date}} · Active plan\u00a0v{{version}} · {{kcal}}\u00a0kcal',
+  assessmentCaption: '{{date}}\u00a0· {{weight}}\u00a0· BMI\u00a0{{bmi}}',
+  planCaption: '{{date}}\u00a0· Plan\u00a0v{{version}}\u00a0· {{kcal}}\u00a0kcal',
+  activePlanCaption: '{{date}}\u00a0· Active plan\u00a0v{{version}}\u00a0· {{kcal}}\u00a0kcal',
   empty: {
     title: 'No history yet',
     message: 'Consultations, assessments and meal plans appear here as you record them.',

@@ -6,6 +6,7 @@ export const energyNeeds: typeof en.energyNeeds = {
   kcal: '{{kcal}} kcal',
   kcalPerKg: '{{kcal}} kcal por kg',
   expenditure: 'Gasto diário',
+  expenditureBasis: 'Repouso × {{factor}}',
   target: 'Meta diária',
   restingEnergy: 'Gasto em repouso',
   equations: {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { Notice } from '../../components/Notice';
-import { ScreenFooter, ScrollContent } from '../../components/Screen';
+import { ScreenFooter, screenStyles } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SummaryCard, SummaryTile } from '../../components/SummaryCard';
 import { spacing } from '../../constants/theme';
@@ -23,7 +23,7 @@ const FACTOR_DIGITS = 3;
 function EnergySummary({ result, weightKg }: { result: EnergyResult; weightKg: number }) {
   const { t } = useTranslation();
   const { formatDecimal, formatNumber } = useFormatter();
-  const { restingKcal, activity, expenditureKcal, kcalTarget } = result;
+  const { activity, expenditureKcal, kcalTarget } = result;
   return (
     <SummaryCard style={styles.summary}>
       <Columns gap={8}>
@@ -31,7 +31,9 @@ function EnergySummary({ result, weightKg }: { result: EnergyResult; weightKg: n
           isHeadline
           label={t('energyNeeds.expenditure')}
           value={formatNumber(expenditureKcal)}
-          caption={`${formatNumber(restingKcal)} × ${formatDecimal(activity.factor, FACTOR_DIGITS)}`}
+          caption={t('energyNeeds.expenditureBasis', {
+            factor: formatDecimal(activity.factor, FACTOR_DIGITS),
+          })}
         />
         <SummaryTile
           isHeadline
@@ -86,7 +88,7 @@ export function EnergyNeedsForm({ patient, assessment, onApply }: Props) {
   const { result } = needs;
   return (
     <>
-      <ScrollContent>
+      <ScrollView contentContainerStyle={[screenStyles.content, styles.content]}>
         {patient.sex === 'other' && (
           <FieldFrame
             label={t('assessments.coefficients.label')}
@@ -118,7 +120,7 @@ export function EnergyNeedsForm({ patient, assessment, onApply }: Props) {
             <GoalAdjustment valueKcal={needs.adjustmentKcal} onChange={needs.setAdjustmentKcal} />
           </>
         )}
-      </ScrollContent>
+      </ScrollView>
       {result && (
         <ScreenFooter>
           {result.kcalTarget !== result.neededKcal && (
@@ -136,4 +138,7 @@ export function EnergyNeedsForm({ patient, assessment, onApply }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ summary: { padding: spacing.card } });
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.md },
+  summary: { padding: spacing.card },
+});

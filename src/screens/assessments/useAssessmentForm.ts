@@ -38,7 +38,7 @@ function buildInitialValues(
   const skinfolds = (original ?? latest)?.skinfolds;
   const protocol = (skinfolds?.protocol ?? 'none') as ProtocolChoice;
   const patientSex = patient.sex === 'other' ? '' : patient.sex;
-  const coefficientSex: SexChoice =
+  const coefficientSex =
     original?.skinfolds?.coefficientSex ?? (patientSex || skinfolds?.coefficientSex || '');
   return {
     date: original?.date ?? today,

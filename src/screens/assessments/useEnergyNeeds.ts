@@ -46,7 +46,6 @@ export function useEnergyNeeds(patient: Patient, assessment: Assessment) {
     result: selected &&
       activity && {
         equation: selected.equation,
-        restingKcal: selected.kcal,
         activity,
         ...calculateEnergyTarget(selected.kcal, activity.factor, adjustmentKcal),
       },

@@ -21,7 +21,7 @@ import { renderPrintDocument, type PrintDocument } from '../../helpers/printDocu
 import type { Assessment } from '../../types/records';
 import { renderChartMarkup } from './chartMarkup';
 
-const CHART_SIZE = { width: 320, height: 160, fontSize: 10 };
+const CHART_SIZE = { width: 320, height: 132, fontSize: 10 };
 const TABLE_MEASURES = [...CHARTED_MEASURES, 'hipCm', 'leanMassKg'] as const;
 
 const STYLES = `
@@ -30,8 +30,9 @@ const STYLES = `
   figure { width: 48.5%; margin: 12pt 0 0; padding: 8pt 10pt; border: 1px solid ${colors.cardBorder}; border-radius: 8pt; break-inside: avoid; }
   figcaption { display: flex; justify-content: space-between; align-items: baseline; }
   svg { display: block; width: 100%; margin-top: 4pt; }
-  table { table-layout: fixed; font-size: 10pt; }
-  th, td { padding: 3.5pt 0; }
+  table { table-layout: fixed; font-size: 9.5pt; }
+  th, td { padding: 2.5pt 0; }
+  h2 { margin: 14pt 0 3pt; }
 `;
 
 export interface ProgressReport {
