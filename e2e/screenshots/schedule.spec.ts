@@ -28,6 +28,8 @@ defineScene('schedule', async ({ phone, t, demo, capture }) => {
   await bookSlot('09:30');
   await phone.tapRow(`${t('patients.patient')}, `);
   await phone.tapRow('Maria');
+  // The long name moves the fields below it once the picker has closed.
+  await phone.getButton(`${t('patients.patient')}, ${demo.patients.maria.name}`).waitFor();
   await phone.pickDateOrTime(t('schedule.fields.start'), '09:00');
   await phone.expectText(t('schedule.slotTaken'));
   await capture('form-conflict');
