@@ -124,7 +124,7 @@ export const plans: typeof en.plans = {
   versions: {
     title: 'Versões',
     active: 'Ativo',
-    readOnly: 'Somente leitura',
+    readOnly: 'Só leitura',
     replaced: 'A versão {{version}} é o plano ativo.',
     noMeals: 'Esta versão tem metas, mas nenhuma refeição.',
     since: 'Desde {{date}}',

@@ -9,6 +9,7 @@ import { FormDateTime } from '../../../components/form/FormDateTime';
 import { FormNumber, FormText } from '../../../components/form/FormText';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
+import { Touchable } from '../../../components/Touchable';
 import { colors, spacing } from '../../../constants/theme';
 import { useFormatter } from '../../../context/FormatterContext';
 import { MACROS } from '../../../domain/nutrients';
@@ -69,15 +70,16 @@ export function DetailsSection({ controller, isExpanded, onToggle }: Props) {
 
   return (
     <Card style={styles.card}>
-      <ListRow
-        title={t('plans.details.title')}
-        caption={isExpanded ? undefined : caption}
-        leading={<IconDisc icon="tune-variant" size={34} />}
-        trailing={
-          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color={colors.secondaryText} />
-        }
-        onPress={onToggle}
-      />
+      <Touchable aria-expanded={isExpanded} onPress={onToggle} style={styles.toggle}>
+        <View style={styles.title}>
+          <ListRow
+            title={t('plans.details.title')}
+            caption={isExpanded ? undefined : caption}
+            leading={<IconDisc icon="tune-variant" size={34} />}
+          />
+        </View>
+        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color={colors.secondaryText} />
+      </Touchable>
       {isExpanded && (
         <View style={styles.fields}>
           <FormText name="name" label={t('plans.fields.name')} />
@@ -120,5 +122,7 @@ export function DetailsSection({ controller, isExpanded, onToggle }: Props) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 0, gap: 0 },
+  toggle: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
   fields: { paddingBottom: spacing.card, gap: spacing.card },
 });
