@@ -20,19 +20,22 @@ function drawSvg(background: string): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="18 18 72 72"><rect width="108" height="108" fill="${background}"/>${paths.join('')}</svg>\n`;
 }
 
-function drawAndroidVector(): string {
+/** `inset` crops that many units from each side. */
+function drawAndroidVector(inset: number): string {
+  const size = 108 - 2 * inset;
   const groups = SPRIGS.map(
     ({ x, y, rotation, scale, color }) => `
-    <group android:translateX="${x}" android:translateY="${y}" android:rotation="${rotation}" android:scaleX="${scale}" android:scaleY="${scale}">
+    <group android:translateX="${x - inset}" android:translateY="${y - inset}" android:rotation="${rotation}" android:scaleX="${scale}" android:scaleY="${scale}">
         <path android:fillColor="${color}" android:pathData="${SPRIG_PATH}" />
     </group>`,
   );
-  return `<vector xmlns:android="http://schemas.android.com/apk/res/android" android:width="108dp" android:height="108dp" android:viewportWidth="108" android:viewportHeight="108">${groups.join('')}\n</vector>\n`;
+  return `<vector xmlns:android="http://schemas.android.com/apk/res/android" android:width="108dp" android:height="108dp" android:viewportWidth="${size}" android:viewportHeight="${size}">${groups.join('')}\n</vector>\n`;
 }
 
 async function generateIcons(): Promise<void> {
   await writeFile('assets/icon.svg', drawSvg(colors.primary));
-  await writeFile('android/app/src/main/res/drawable/sprig.xml', drawAndroidVector());
+  await writeFile('android/app/src/main/res/drawable/sprig.xml', drawAndroidVector(0));
+  await writeFile('android/app/src/main/res/drawable/ic_notification.xml', drawAndroidVector(24));
 
   const browser = await chromium.launch({ executablePath: findChromium() });
   const images = [

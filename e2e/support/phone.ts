@@ -20,15 +20,17 @@ export class Phone {
 
   /** Opens the app, already signed in as `account` if one is given. */
   async launch(account?: Pick<ApiSession, 'credentials'>, controls: Record<string, string> = {}) {
-    const entries = Object.entries(controls).map(([name, value]) => [`control:${name}`, value]);
+    const entries = Object.entries(controls).map<[string, string]>(([name, value]) => [
+      `control:${name}`,
+      value,
+    ]);
     if (account) {
       entries.push(['secret:credentials', JSON.stringify(account.credentials)]);
     }
     await this.page.addInitScript(initialEntries => {
       if (location.protocol === 'http:' && !localStorage.getItem('launched')) {
-        [...initialEntries, ['launched', 'yes']].forEach(([key, value]) =>
-          localStorage.setItem(key, value),
-        );
+        localStorage.setItem('launched', 'yes');
+        initialEntries.forEach(([key, value]) => localStorage.setItem(key, value));
       }
     }, entries);
     await this.page.goto(`${process.env.E2E_PREVIEW_URL}/phone.html`);

@@ -104,6 +104,7 @@ export function createNativeRecorder(): Recorder {
         body,
         android: {
           channelId,
+          smallIcon: 'ic_notification',
           asForegroundService: true,
           foregroundServiceTypes: [AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_MICROPHONE],
           pressAction: { id: 'default' },

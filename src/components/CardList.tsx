@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../constants/theme';
 import { Divider } from './Card';
@@ -14,6 +14,8 @@ interface Props<Item> {
   footer?: ReactNode;
   /** Shown instead of the card when there is no item. */
   emptyState?: ReactElement;
+  /** The list returns to its top when this changes, as with a search query. */
+  scrollResetKey?: string;
 }
 
 /** A virtualised list drawn as one card. It fills the space that is left on its screen. */
@@ -24,10 +26,16 @@ export function CardList<Item>({
   header,
   footer,
   emptyState,
+  scrollResetKey,
 }: Props<Item>) {
   const paddingBottom = useContentBottomPadding();
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false, skipFirstItemOffset: true });
+  }, [scrollResetKey]);
   return (
     <FlashList
+      ref={list}
       data={items}
       keyExtractor={getKey}
       keyboardShouldPersistTaps="handled"

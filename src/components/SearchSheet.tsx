@@ -42,6 +42,7 @@ export function SearchSheet<Item extends { id: string; name: string }>(props: Pr
             <SearchField label={t('common.searchByName')} value={query} onChange={setQuery} />
           </View>
           <CardList
+            scrollResetKey={query}
             items={filterByName(items, query)}
             getKey={item => item.id}
             renderRow={item => renderRow(item, closeSheet)}

@@ -4,7 +4,7 @@ from sqlalchemy.orm import Session
 from alecrim.activity.models import ActivityDayModel
 from alecrim.activity.service import ACTIVITY_DAYS
 from alecrim.auth.models import DeletedUser, User
-from alecrim.auth.tokens import Principal, get_device_session
+from alecrim.auth.tokens import Principal, check_device_session
 from alecrim.consultations.audio_store import delete_audio_after_commit
 from alecrim.database import notify_after_commit
 from alecrim.invites.service import find_linked_patient, unlink_account
@@ -14,7 +14,7 @@ from alecrim.records.service import delete_record
 
 def get_signed_in_user(session: Session, principal: Principal) -> User:
     """Check the device session again: it can be revoked while a password is being hashed."""
-    return session.get_one(User, get_device_session(session, principal).user_id)
+    return session.get_one(User, check_device_session(session, principal).user_id)
 
 
 def withdraw_from_practice(session: Session, user: User) -> None:

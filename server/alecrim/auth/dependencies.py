@@ -5,7 +5,7 @@ from typing import Annotated
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from alecrim.auth.tokens import Principal, decode_token, get_device_session
+from alecrim.auth.tokens import Principal, check_device_session, decode_token
 from alecrim.errors import ForbiddenError, UnauthorizedError
 from alecrim.services import AppServices, Services
 
@@ -17,7 +17,7 @@ BearerCredentials = Annotated[
 def authenticate_token(services: Services, access_token: str) -> Principal:
     principal = decode_token(services.settings, access_token, "access")
     with services.database.begin_read() as session:
-        get_device_session(session, principal)
+        check_device_session(session, principal)
     return principal
 
 

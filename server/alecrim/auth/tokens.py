@@ -8,7 +8,7 @@ from typing import Literal
 from uuid import uuid4
 
 import jwt
-from sqlalchemy import delete
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from alecrim.auth.models import DeletedUser, DeviceSession, User
@@ -21,6 +21,11 @@ SIGNING_ALGORITHM = "HS256"
 SESSION_IDLE_LIFETIME = timedelta(days=90)
 
 TokenKind = Literal["access", "refresh"]
+
+# Every request runs this statement, so it is built once.
+SELECT_REFRESH_TOKEN_HASH = select(DeviceSession.refresh_token_hash).where(
+    DeviceSession.id == bindparam("id"), DeviceSession.expires_at > bindparam("now")
+)
 
 
 @dataclass(frozen=True)
@@ -57,10 +62,12 @@ def decode_token(settings: Settings, token: str, kind: TokenKind) -> Principal:
     return Principal(claims["sub"], claims["role"], claims["sid"])
 
 
-def get_device_session(session: Session, principal: Principal) -> DeviceSession:
-    device_session = session.get(DeviceSession, principal.device_session_id)
-    if device_session is not None and device_session.expires_at > get_current_time():
-        return device_session
+def check_device_session(session: Session, principal: Principal) -> str:
+    """Return the refresh token hash of a live device session, or raise UnauthorizedError."""
+    parameters = {"id": principal.device_session_id, "now": get_current_time()}
+    refresh_token_hash = session.connection().scalar(SELECT_REFRESH_TOKEN_HASH, parameters)
+    if refresh_token_hash is not None:
+        return refresh_token_hash
     if session.get(DeletedUser, principal.user_id) is not None:
         raise UnauthorizedError("The account was deleted", code="account_deleted")
     raise UnauthorizedError("The device session was revoked or has expired")
@@ -88,9 +95,9 @@ def refresh_device_session(session: Session, settings: Settings, refresh_token: 
     the phone with a token that the server no longer knows.
     """
     principal = decode_token(settings, refresh_token, "refresh")
-    device_session = get_device_session(session, principal)
-    if not hmac.compare_digest(device_session.refresh_token_hash, hash_token(refresh_token)):
+    if not hmac.compare_digest(check_device_session(session, principal), hash_token(refresh_token)):
         raise UnauthorizedError("The refresh token does not match its device session")
+    device_session = session.get_one(DeviceSession, principal.device_session_id)
     device_session.expires_at = get_current_time() + SESSION_IDLE_LIFETIME
     access_token = encode_token(settings, principal, "access")
     return TokenPair(access_token=access_token, refresh_token=refresh_token)

@@ -10,6 +10,7 @@ from alecrim.auth.dependencies import Nutritionist
 from alecrim.records import service
 from alecrim.records.resource import Resource
 from alecrim.records.schemas import Page
+from alecrim.responses import create_json_response
 from alecrim.schemas import ApiModel, RecordId
 from alecrim.services import AppServices
 from alecrim.sync.idempotency import claim_idempotency_key
@@ -77,7 +78,7 @@ def create_record_router(resource: Resource[Any]) -> APIRouter:
                 record = session.get(resource.model, id)
                 if record is None or record.owner_id != user.user_id:
                     return Response(status_code=204)
-            return record_schema.model_validate(record)
+            return create_json_response(record_schema.model_validate(record))
 
     def delete_record(
         id: RecordId,

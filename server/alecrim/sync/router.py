@@ -2,13 +2,14 @@ import asyncio
 from contextlib import suppress
 from typing import Annotated
 
-from fastapi import APIRouter, Query, WebSocket, WebSocketDisconnect, status
+from fastapi import APIRouter, Query, Response, WebSocket, WebSocketDisconnect, status
 from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
 from redis import RedisError
 
 from alecrim.auth.dependencies import Nutritionist, authenticate_token
 from alecrim.errors import UnauthorizedError
+from alecrim.responses import create_json_response
 from alecrim.schemas import ApiModel
 from alecrim.services import AppServices
 from alecrim.sync.feed import read_change_page
@@ -25,14 +26,14 @@ class LiveAuthentication(ApiModel):
     access_token: str
 
 
-@router.get("/changes")
+@router.get("/changes", response_model=ChangePage)
 def get_changes(
     user: Nutritionist,
     services: AppServices,
     cursor: Annotated[int, Query(ge=0, le=MAXIMUM_CURSOR)] = 0,
-) -> ChangePage:
+) -> Response:
     with services.database.begin_read() as session:
-        return read_change_page(session, user.user_id, cursor)
+        return create_json_response(read_change_page(session, user.user_id, cursor))
 
 
 async def forward_changes(websocket: WebSocket, redis_url: str, user_id: str) -> None:

@@ -67,8 +67,7 @@ export function FoodPickerList(props: Props) {
         <IconButton icon="plus" label={t('foods.new')} onPress={onPressNew} />
       </View>
       <CardList
-        // A new query starts at the top, where its best match is.
-        key={query}
+        scrollResetKey={query}
         items={results ?? []}
         getKey={food => food.id}
         header={patient.allergies ? allergyHeader : null}

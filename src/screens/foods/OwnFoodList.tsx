@@ -49,7 +49,7 @@ export function OwnFoodList({ query }: { query: string }) {
 
   return (
     <CardList
-      key={query}
+      scrollResetKey={query}
       items={results}
       getKey={food => food.id}
       emptyState={renderEmptyState()}

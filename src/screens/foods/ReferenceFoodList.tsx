@@ -28,7 +28,7 @@ export function ReferenceFoodList({ query }: { query: string }) {
   return (
     <>
       <CardList
-        key={query}
+        scrollResetKey={query}
         items={results}
         getKey={food => food.id}
         header={credit}

@@ -76,6 +76,7 @@ export function PatientsScreen() {
       }
     >
       <CardList
+        scrollResetKey={filter + query}
         items={filterByName(patients ?? [], query)}
         getKey={patient => patient.id}
         emptyState={renderEmptyState()}
