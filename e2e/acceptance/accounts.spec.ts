@@ -61,3 +61,15 @@ test('a sign-out lasts across a restart', async ({ phone, account }) => {
   await phone.restart();
   await phone.expectText('Create account');
 });
+
+test('a forced sign-out closes an open dialog', async ({ phone, account }) => {
+  await phone.launch(account);
+  await phone.tap('Settings');
+  await phone.tap('Sign out');
+  await phone.expectText('Sign out?');
+  const { refreshToken } = account.credentials;
+  await account.sendRequest({ method: 'POST', url: '/auth/logout', data: { refreshToken } });
+  await phone.setControl('connection', 'online');
+  await phone.expectText(/You were signed out/);
+  await phone.expectNoText('Sign out?');
+});

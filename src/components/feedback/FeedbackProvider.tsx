@@ -1,10 +1,11 @@
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import {
   FeedbackContext,
   type Confirmation,
   type Feedback,
   type ToastOptions,
 } from '../../context/FeedbackContext';
+import { useAccountSession } from '../../context/SessionContext';
 import { ConfirmationDialog } from './ConfirmationDialog';
 import { Toast } from './Toast';
 
@@ -15,6 +16,17 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<VisibleToast | null>(null);
   const [confirmation, setConfirmation] = useState<PendingConfirmation | null>(null);
   const dismissToast = useCallback(() => setToast(null), []);
+
+  // A dialog or a toast can name a patient, so neither outlives the session that opened it.
+  const session = useAccountSession();
+  useEffect(
+    () =>
+      session.state.subscribe(() => {
+        setConfirmation(null);
+        setToast(null);
+      }),
+    [session],
+  );
 
   const feedback = useMemo<Feedback>(
     () => ({
