@@ -1,5 +1,11 @@
 import { buildAppointment } from '../../tests/builders';
-import { findFreeStart, findNextAppointment, findOverlappingAppointment } from './appointments';
+import {
+  findFreeStart,
+  findNextAppointment,
+  findOverlappingAppointment,
+  findScheduledAppointment,
+  suggestAppointmentType,
+} from './appointments';
 
 const getInstant = (time: string) => `2027-01-11T${time}:00.000Z`;
 const booked = buildAppointment({ start: getInstant('10:00'), durationMin: 60 });
@@ -46,5 +52,32 @@ describe('findNextAppointment', () => {
   test.each(['attended', 'noShow', 'cancelled'] as const)('status %s is skipped', status => {
     const now = Date.parse(getInstant('09:00'));
     expect(findNextAppointment([later, { ...booked, status }], now)).toBe(later);
+  });
+});
+
+describe('findScheduledAppointment', () => {
+  test('uses the date in the practice time zone', () => {
+    const evening = { ...booked, start: '2027-01-12T01:00:00.000Z' };
+    expect(findScheduledAppointment([evening], '2027-01-11', 'America/Sao_Paulo')).toBe(evening);
+  });
+
+  test('ignores an attended appointment', () => {
+    const attended = { ...booked, status: 'attended' } as const;
+    expect(findScheduledAppointment([attended], '2027-01-11', 'UTC')).toBeUndefined();
+  });
+});
+
+describe('suggestAppointmentType', () => {
+  test('a patient with no history gets a first visit', () => {
+    expect(suggestAppointmentType([], [])).toBe('first');
+  });
+
+  test.each([
+    ['scheduled', 'return'],
+    ['attended', 'return'],
+    ['noShow', 'first'],
+    ['cancelled', 'first'],
+  ] as const)('after status %s the type is %s', (status, expected) => {
+    expect(suggestAppointmentType([{ ...booked, status }], [])).toBe(expected);
   });
 });

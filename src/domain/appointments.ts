@@ -1,6 +1,6 @@
-import { MILLISECONDS_PER_MINUTE } from '../helpers/calendar';
+import { MILLISECONDS_PER_MINUTE, toWallClock } from '../helpers/calendar';
 import { compareText } from '../helpers/text';
-import type { Appointment, Instant } from '../types/records';
+import type { Appointment, CalendarDate, Consultation, Instant } from '../types/records';
 
 export type AppointmentStatus = Appointment['status'];
 export type AppointmentType = Appointment['type'];
@@ -45,4 +45,23 @@ export function findNextAppointment(
   return sortByStart(appointments).find(
     appointment => appointment.status === 'scheduled' && getEnd(appointment) > now,
   );
+}
+
+/** The first appointment that starts on `date` and is still scheduled, even if its time is past. */
+export function findScheduledAppointment(
+  appointments: readonly Appointment[],
+  date: CalendarDate,
+  timeZone: string,
+): Appointment | undefined {
+  return sortByStart(appointments).find(
+    ({ status, start }) => status === 'scheduled' && toWallClock(start, timeZone).date === date,
+  );
+}
+
+/** The type of a patient's next booking. A cancelled or no-show appointment is not a visit. */
+export function suggestAppointmentType(
+  appointments: readonly Appointment[],
+  consultations: readonly Consultation[],
+): AppointmentType {
+  return appointments.some(isBlocking) || consultations.length > 0 ? 'return' : 'first';
 }

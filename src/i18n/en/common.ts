@@ -23,7 +23,6 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   searchByName: 'Search by name',
-  share: 'Share',
   showText: 'Show',
   today: 'Today',
   tomorrow: 'Tomorrow',

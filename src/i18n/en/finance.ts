@@ -44,7 +44,7 @@ export const finance = {
     qrCode: 'Pix QR code',
     copy: 'Copy Pix code',
     copied: 'Pix code copied',
-    setUp: 'Add your Pix key and city in Settings to show a QR code here.',
+    setUp: 'Add your Pix key and city to show a QR code here.',
   },
   reminder: {
     send: 'Send reminder',

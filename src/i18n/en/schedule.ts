@@ -22,7 +22,7 @@ export const schedule = {
   bookSlot: 'Book {{day}}, {{time}}',
   emptyHint: 'Nothing booked. Tap a time.',
   slotTaken: 'Time slot taken',
-  lostSlot: '— another device booked it first. Everything else you entered is kept.',
+  lostSlot: '— another phone booked it first. Everything else you entered is kept.',
   chooseAnotherTime: 'Choose another time',
   actions: {
     startConsultation: 'Start consultation',
@@ -42,6 +42,11 @@ export const schedule = {
     attended: 'Marked attended',
     noShow: 'Marked as no-show',
     cancelled: 'Appointment cancelled',
+  },
+  attendanceOffer: {
+    title: 'Mark the appointment attended?',
+    payment: 'This adds a pending payment of {{amount}}.',
+    decline: 'Not now',
   },
   unpaidPayment: {
     title: 'Delete its payment too?',

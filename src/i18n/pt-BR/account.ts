@@ -75,7 +75,7 @@ export const account: typeof en.account = {
       consultations: 'Consultas',
       appointments: 'Agendamentos',
       payments: 'Pagamentos',
-      activity: 'Energia ativa por dia',
+      activity: 'Gasto ativo por dia',
       foods: 'Alimentos, por 100 g',
       templates: 'Modelos de plano',
     },

@@ -25,7 +25,6 @@ export const common: typeof en.common = {
   retry: 'Tentar de novo',
   save: 'Salvar',
   searchByName: 'Buscar por nome',
-  share: 'Compartilhar',
   showText: 'Mostrar',
   today: 'Hoje',
   tomorrow: 'Amanhã',

@@ -3,7 +3,7 @@ import type * as en from '../en/finance';
 export const finance: typeof en.finance = {
   fields: {
     patientId: 'Paciente',
-    appointmentId: 'Consulta vinculada',
+    appointmentId: 'Agendamento vinculado',
     amount: 'Valor',
     dueDate: 'Vencimento',
     paidDate: 'Data do pagamento',
@@ -50,7 +50,7 @@ export const finance: typeof en.finance = {
     qrCode: 'QR code do Pix',
     copy: 'Copiar código Pix',
     copied: 'Código Pix copiado',
-    setUp: 'Informe sua chave Pix e sua cidade em Ajustes para mostrar um QR code aqui.',
+    setUp: 'Informe sua chave Pix e sua cidade para mostrar um QR code aqui.',
   },
   reminder: {
     send: 'Enviar lembrete',
@@ -76,7 +76,7 @@ export const finance: typeof en.finance = {
     settlement: 'Recebimento',
     unpaid: 'Em aberto',
     paid: 'Pago',
-    noAppointment: 'Nenhuma',
+    noAppointment: 'Nenhum',
     noMethod: 'Não informada',
     paidDateInFuture: 'Escolha hoje ou uma data anterior',
     save: 'Salvar pagamento',

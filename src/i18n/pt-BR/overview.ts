@@ -16,5 +16,5 @@ export const overview: typeof en.overview = {
   },
   details: 'Dados',
   contactCopied: 'Nenhum app deste celular abre esse contato, então ele foi copiado',
-  archived: { title: 'Cadastro arquivado.', message: 'Edite o paciente para restaurar.' },
+  archived: { title: 'Cadastro arquivado.', message: 'Edite o paciente para reativá-lo.' },
 };

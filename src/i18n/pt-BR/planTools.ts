@@ -47,7 +47,7 @@ export const planTools: typeof en.planTools = {
   },
   pdf: {
     share: 'Enviar PDF',
-    activeTarget: 'Meta diária de atividade: {{kcal}} kcal de energia ativa',
+    activeTarget: 'Meta diária de gasto ativo: {{kcal}} kcal',
     energy: 'Energia diária',
     carb: 'Carboidrato',
     allergies: 'Alergias e restrições:',

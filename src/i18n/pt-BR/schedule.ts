@@ -24,7 +24,7 @@ export const schedule: typeof en.schedule = {
   bookSlot: 'Agendar {{day}}, {{time}}',
   emptyHint: 'Livre. Toque em um horário.',
   slotTaken: 'Horário ocupado',
-  lostSlot: '— outro aparelho agendou primeiro. O restante do que você preencheu foi mantido.',
+  lostSlot: '— outro celular agendou primeiro. O restante do que você preencheu foi mantido.',
   chooseAnotherTime: 'Escolha outro horário',
   actions: {
     startConsultation: 'Iniciar consulta',
@@ -44,6 +44,11 @@ export const schedule: typeof en.schedule = {
     attended: 'Consulta realizada',
     noShow: 'Falta registrada',
     cancelled: 'Consulta cancelada',
+  },
+  attendanceOffer: {
+    title: 'Marcar a consulta como realizada?',
+    payment: 'Isso cria um pagamento pendente de {{amount}}.',
+    decline: 'Agora não',
   },
   unpaidPayment: {
     title: 'Excluir também o pagamento?',

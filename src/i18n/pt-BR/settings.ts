@@ -26,7 +26,7 @@ export const settings: typeof en.settings = {
   fields: {
     name: 'Nome',
     registerNumber: 'Registro profissional',
-    defaultPrice: 'Valor padrão',
+    defaultPrice: 'Preço padrão',
     defaultDurationMin: 'Duração padrão',
     currency: 'Moeda',
     timeZone: 'Fuso horário',

@@ -16,6 +16,7 @@ import { useAction } from '../../hooks/useAction';
 import { useStoredDraft } from '../../hooks/useConsultationDraft';
 import type { ConsultationDraft } from '../../storage/consultationDrafts';
 import type { Consultation, Patient } from '../../types/records';
+import { useAttendanceOffer } from '../schedule/useAttendanceOffer';
 import { DeleteConsultationButton } from './DeleteConsultationButton';
 import { TranscriptSection } from './TranscriptSection';
 import { useConsultationForm } from './useConsultationForm';
@@ -72,6 +73,10 @@ function ConsultationForm(props: FormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { askConfirmation, showToast } = useFeedback();
+  const offerAttendance = useAttendanceOffer(
+    patient.id,
+    consultation?.appointmentId ?? appointmentId,
+  );
   const { form, autosave, hasEdits } = useConsultationForm({
     target: { patientId: patient.id, appointmentId },
     consultation,
@@ -79,6 +84,7 @@ function ConsultationForm(props: FormProps) {
     onSaved() {
       showToast(t('consultations.editor.saved'));
       navigation.goBack();
+      void offerAttendance();
     },
   });
   const discard = useAction(async () => {

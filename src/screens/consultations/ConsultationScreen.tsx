@@ -3,17 +3,25 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { useFeedback } from '../../context/FeedbackContext';
+import { useFormatter } from '../../context/FormatterContext';
+import { findScheduledAppointment } from '../../domain/appointments';
 import { useActiveRecording, useConsultationPhase } from '../../hooks/useRecording';
-import { useRecord } from '../../hooks/useRecords';
+import { usePatientRecords, useRecord } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../types/navigation';
 import type { Consultation, Patient } from '../../types/records';
 import { ConsultationEditor } from './ConsultationEditor';
 import { ConsultationProgress } from './ConsultationProgress';
 import { ConsultationStart } from './ConsultationStart';
 
+/** Without `appointmentId`, it is linked to the patient's scheduled appointment of today, if any. */
 function NewConsultation({ patient, appointmentId }: { patient: Patient; appointmentId?: string }) {
   const [isTyping, setIsTyping] = useState(false);
-  const props = { patient, appointmentId };
+  const { today, timeZone } = useFormatter();
+  const appointments = usePatientRecords('appointments', patient.id) ?? [];
+  const props = {
+    patient,
+    appointmentId: appointmentId ?? findScheduledAppointment(appointments, today, timeZone)?.id,
+  };
   return isTyping ? (
     <ConsultationEditor {...props} />
   ) : (

@@ -20,7 +20,7 @@ import { SETTLEMENTS, usePaymentForm, type PaymentFormOptions } from './usePayme
 function PaymentForm({ original, patientId }: Omit<PaymentFormOptions, 'onSaved'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { today, currency } = useFormatter();
+  const { today, currencySymbol } = useFormatter();
   const { showToast } = useFeedback();
   const form = usePaymentForm({
     original,
@@ -44,7 +44,7 @@ function PaymentForm({ original, patientId }: Omit<PaymentFormOptions, 'onSaved'
       <FormSection title={t('finance.form.charge')} icon="wallet-outline">
         <FormPatient isLocked={original !== null} />
         <Columns minimumWidth={130}>
-          <FormNumber name="amount" label={t('finance.fields.amount')} unit={currency} />
+          <FormNumber name="amount" label={t('finance.fields.amount')} unit={currencySymbol} />
           <FormDateTime name="dueDate" mode="date" label={t('finance.fields.dueDate')} />
         </Columns>
         <LinkedAppointmentField />

@@ -20,7 +20,11 @@ export function PixCard({ code }: { code: string | null }) {
   const { showToast } = useFeedback();
   if (!code) {
     return (
-      <Notice tone="info" icon="qrcode" onPress={() => navigation.navigate('Settings')}>
+      <Notice
+        tone="info"
+        icon="qrcode"
+        onPress={() => navigation.navigate('SettingsForm', { section: 'pix' })}
+      >
         {t('finance.pix.setUp')}
       </Notice>
     );

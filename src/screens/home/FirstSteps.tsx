@@ -15,8 +15,18 @@ export function FirstSteps() {
   const { defaultPrice } = useProfile();
   const foods = usePracticeRecords('foods') ?? [];
   const steps = [
-    { name: 'settings', route: 'Settings', icon: 'tag-outline', isDone: defaultPrice > 0 },
-    { name: 'foods', route: 'Foods', icon: 'food-apple-outline', isDone: foods.length > 0 },
+    {
+      name: 'settings',
+      icon: 'tag-outline',
+      isDone: defaultPrice > 0,
+      onPress: () => navigation.navigate('SettingsForm', { section: 'consultations' }),
+    },
+    {
+      name: 'foods',
+      icon: 'food-apple-outline',
+      isDone: foods.length > 0,
+      onPress: () => navigation.navigate('Foods'),
+    },
   ] as const;
   return (
     <>
@@ -31,7 +41,7 @@ export function FirstSteps() {
       />
       <SectionTitle title={t('home.steps.title')} />
       <RowGroup>
-        {steps.map(({ name, route, icon, isDone }) => (
+        {steps.map(({ name, icon, isDone, onPress }) => (
           <ListRow
             key={name}
             title={t(`home.steps.${name}.title`)}
@@ -39,7 +49,7 @@ export function FirstSteps() {
             leading={<IconDisc icon={icon} />}
             trailing={isDone && <Chip tone="success" icon="check" label={t('home.steps.done')} />}
             hasChevron={!isDone}
-            onPress={() => navigation.navigate(route)}
+            onPress={onPress}
           />
         ))}
       </RowGroup>

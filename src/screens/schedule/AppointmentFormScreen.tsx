@@ -2,13 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
-import { FormChoice, FormSelect } from '../../components/form/FormChoice';
+import { FieldFrame } from '../../components/form/FieldFrame';
+import { FormSelect } from '../../components/form/FormChoice';
 import { FormDateTime } from '../../components/form/FormDateTime';
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormSection } from '../../components/form/FormSection';
 import { FormNumber } from '../../components/form/FormText';
 import { FormPatient } from '../../components/patients/FormPatient';
 import { PlaceholderScreen } from '../../components/PlaceholderScreen';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useFormatter } from '../../context/FormatterContext';
 import { useSyncClient } from '../../context/SessionContext';
@@ -28,9 +30,9 @@ function AppointmentForm({ original, params }: Omit<AppointmentFormOptions, 'onS
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sync = useSyncClient();
-  const { currency, formatDayAndTime } = useFormatter();
+  const { currencySymbol, formatDayAndTime } = useFormatter();
   const { askConfirmation, showToast } = useFeedback();
-  const { form, slot } = useAppointmentForm({
+  const { form, slot, type } = useAppointmentForm({
     original,
     params,
     onSaved(start) {
@@ -80,11 +82,15 @@ function AppointmentForm({ original, params }: Omit<AppointmentFormOptions, 'onS
         )}
       </FormSection>
       <FormSection title={t('schedule.form.details')} icon="clipboard-text-outline">
-        <FormChoice
-          name="type"
-          label={t('schedule.fields.type')}
-          options={TYPES.map(value => ({ value, label: t(`schedule.type.${value}`) }))}
-        />
+        <FieldFrame label={t('schedule.fields.type')}>
+          <SegmentedControl
+            kind="radio"
+            label={t('schedule.fields.type')}
+            options={TYPES.map(value => ({ value, label: t(`schedule.type.${value}`) }))}
+            value={type}
+            onChange={value => void form.formik.setFieldValue('type', value)}
+          />
+        </FieldFrame>
         <Columns>
           <FormNumber
             isInteger
@@ -92,7 +98,7 @@ function AppointmentForm({ original, params }: Omit<AppointmentFormOptions, 'onS
             label={t('schedule.fields.durationMin')}
             unit={t('units.min')}
           />
-          <FormNumber name="price" label={t('schedule.fields.price')} unit={currency} />
+          <FormNumber name="price" label={t('schedule.fields.price')} unit={currencySymbol} />
         </Columns>
         <FormSelect
           name="status"

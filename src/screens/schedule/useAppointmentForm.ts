@@ -1,10 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import { useFormatter, useValidators } from '../../context/FormatterContext';
-import type { AppointmentStatus, AppointmentType, TimeSlot } from '../../domain/appointments';
+import {
+  suggestAppointmentType,
+  type AppointmentStatus,
+  type AppointmentType,
+  type TimeSlot,
+} from '../../domain/appointments';
 import { toInstant, toWallClock, type WallClock } from '../../helpers/calendar';
 import { useForm } from '../../hooks/useForm';
-import { useProfile } from '../../hooks/useRecords';
+import { usePatientRecords, useProfile } from '../../hooks/useRecords';
 import { LIMITS } from '../../types/generated/limits';
 import type { Routes } from '../../types/navigation';
 import type { Appointment, Instant } from '../../types/records';
@@ -40,7 +45,8 @@ export function useAppointmentForm({ original, params, onSaved }: AppointmentFor
       date: originalStart?.date ?? params.date ?? today,
       time: originalStart?.time ?? params.time ?? '',
       durationMin: formatInput(original?.durationMin ?? defaultDurationMin),
-      type: original?.type ?? 'return',
+      // Null until the user chooses, so that the type follows the chosen patient.
+      type: original?.type ?? null,
       price: formatInput(original?.price ?? defaultPrice),
       status: original?.status ?? 'scheduled',
     },
@@ -49,18 +55,27 @@ export function useAppointmentForm({ original, params, onSaved }: AppointmentFor
       date: requiredChoice<string>(),
       time: requiredChoice<string>(),
       durationMin: requiredNumber(limits.durationMin, durationOptions),
-      type: requiredChoice<AppointmentType>(),
+      type: yup.string<AppointmentType>().nullable(),
       price: requiredNumber(limits.price, { fractionDigits: 2 }),
       status: requiredChoice<AppointmentStatus>(),
     }),
     async onSubmit({ date, time, ...fields }) {
       const start = resolveStart({ date, time });
-      if ((await saveAppointment(original, { ...fields, start })) === 'slotTaken') {
+      if ((await saveAppointment(original, { ...fields, type, start })) === 'slotTaken') {
         return { time: t('schedule.chooseAnotherTime') };
       }
       onSaved(start);
     },
   });
+
+  const patientId = form.values.patientId || undefined;
+  const appointments = usePatientRecords('appointments', patientId);
+  const consultations = usePatientRecords('consultations', patientId);
+  const suggestedType =
+    patientId && appointments && consultations
+      ? suggestAppointmentType(appointments, consultations)
+      : 'return';
+  const type: AppointmentType = form.values.type ?? suggestedType;
 
   const durationMin = readNumber(form.values.durationMin, limits.durationMin, durationOptions);
   /** The slot as entered so far; null until it is complete. */
@@ -69,5 +84,5 @@ export function useAppointmentForm({ original, params, onSaved }: AppointmentFor
       ? { start: resolveStart(form.values), durationMin }
       : null;
 
-  return { form, slot };
+  return { form, slot, type };
 }
