@@ -1,21 +1,16 @@
 import { Component, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { colors } from '../constants/theme';
-import { EmptyState } from './EmptyState';
+import { ErrorScreen } from './ErrorScreen';
 
 function ErrorFallback({ onRetry }: { onRetry(): void }) {
   const { t } = useTranslation();
   return (
-    <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
-      <EmptyState
-        icon="alert-circle-outline"
-        tone="danger"
-        title={t('account.fault.title')}
-        message={t('account.fault.message')}
-        action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
-      />
-    </ScrollView>
+    <ErrorScreen
+      icon="alert-circle-outline"
+      title={t('account.fault.title')}
+      message={t('account.fault.message')}
+      onRetry={onRetry}
+    />
   );
 }
 
@@ -34,8 +29,3 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
     return this.props.children;
   }
 }
-
-const styles = StyleSheet.create({
-  screen: { backgroundColor: colors.page },
-  content: { flexGrow: 1, justifyContent: 'center' },
-});

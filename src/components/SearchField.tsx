@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, fonts, radii, spacing, TOUCH_TARGET, typography } from '../constants/theme';
+import { colors, radii, spacing } from '../constants/theme';
+import { fieldStyles } from './form/FieldFrame';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -27,7 +28,7 @@ export function SearchField({ label, value, onChange, autoFocus }: Props) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={styles.input}
+        style={fieldStyles.input}
       />
       {value !== '' && (
         <IconButton
@@ -52,14 +53,5 @@ const styles = StyleSheet.create({
     borderColor: colors.inputBorder,
     borderRadius: radii.pill,
     backgroundColor: colors.card,
-  },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: TOUCH_TARGET,
-    padding: 0,
-    fontFamily: fonts.regular,
-    fontSize: typography.body.fontSize,
-    color: colors.text,
   },
 });

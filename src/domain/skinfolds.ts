@@ -29,7 +29,7 @@ const FOUR_SITES: readonly SkinfoldSite[] = [
   'subscapularMm',
   'suprailiacMm',
 ];
-export const SKINFOLD_SITES: readonly SkinfoldSite[] = [...SEVEN_SITES, 'bicepsMm'];
+const SKINFOLD_SITES: readonly SkinfoldSite[] = [...SEVEN_SITES, 'bicepsMm'];
 
 export interface SkinfoldEquation {
   sites: readonly SkinfoldSite[];

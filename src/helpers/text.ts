@@ -6,7 +6,7 @@ export function normalizeText(text: string): string {
     .toLowerCase();
 }
 
-export function splitWords(text: string): string[] {
+function splitWords(text: string): string[] {
   return normalizeText(text)
     .split(/[\s,.;:()/-]+/)
     .filter(Boolean);

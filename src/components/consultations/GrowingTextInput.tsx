@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { colors, spacing, typography } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import { AppText } from '../AppText';
 import { fieldStyles, type FieldTexts } from '../form/FieldFrame';
 
@@ -41,7 +41,11 @@ export function GrowingTextInput({ label, hint, error, ...inputProps }: Props) {
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           onContentSizeChange={event => setContentHeight(event.nativeEvent.contentSize.height)}
-          style={[styles.input, { minHeight: Math.max(contentHeight, MINIMUM_HEIGHT) }]}
+          style={[
+            fieldStyles.input,
+            styles.input,
+            { minHeight: Math.max(contentHeight, MINIMUM_HEIGHT) },
+          ]}
         />
       </View>
     </View>
@@ -51,13 +55,5 @@ export function GrowingTextInput({ label, hint, error, ...inputProps }: Props) {
 const styles = StyleSheet.create({
   frame: { gap: spacing.xs },
   box: { paddingVertical: spacing.sm },
-  input: {
-    ...typography.body,
-    flex: 1,
-    minWidth: 0,
-    padding: 0,
-    lineHeight: LINE_HEIGHT,
-    color: colors.text,
-    textAlignVertical: 'top',
-  },
+  input: { lineHeight: LINE_HEIGHT, textAlignVertical: 'top' },
 });

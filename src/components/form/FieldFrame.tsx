@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../constants/theme';
+import { colors, fonts, radii, spacing, TOUCH_TARGET, typography } from '../../constants/theme';
 import { AppText } from '../AppText';
 
 export interface FieldTexts {
@@ -38,6 +38,15 @@ export const fieldStyles = StyleSheet.create({
     borderColor: colors.inputBorder,
     borderRadius: radii.input,
     backgroundColor: colors.card,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    padding: 0,
+    fontFamily: fonts.regular,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
   },
   focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
   invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },

@@ -1,7 +1,7 @@
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { colors, fonts, spacing, TOUCH_TARGET, typography } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { FieldFrame, fieldStyles, type FieldTexts } from './FieldFrame';
@@ -48,7 +48,7 @@ export function TextField({
             setIsFocused(false);
             inputProps.onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline, style]}
+          style={[fieldStyles.input, inputProps.multiline && styles.multiline, style]}
         />
         {unit ? (
           <AppText variant="caption" color="secondaryText">
@@ -70,15 +70,6 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: TOUCH_TARGET,
-    padding: 0,
-    fontFamily: fonts.regular,
-    fontSize: typography.body.fontSize,
-    color: colors.text,
-  },
   multiline: { minHeight: 92, paddingVertical: spacing.sm, textAlignVertical: 'top' },
   withButton: { paddingRight: 0 },
 });

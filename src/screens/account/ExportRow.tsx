@@ -3,35 +3,58 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { IconDisc } from '../../components/Disc';
 import { ListRow } from '../../components/ListRow';
-import { MenuSheet, type MenuAction } from '../../components/MenuSheet';
+import { MenuSheet } from '../../components/MenuSheet';
 import { Notice } from '../../components/Notice';
 import { colors } from '../../constants/theme';
+import { useAdapters } from '../../context/AdaptersContext';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useSyncClient } from '../../context/SessionContext';
+import type { Html } from '../../helpers/html';
 import { useAction } from '../../hooks/useAction';
 import type { ProgressListener } from '../../sync/exportReader';
-
-type ShareExport = (onProgress: ProgressListener) => Promise<void>;
 
 interface Props {
   title: string;
   caption: string;
-  documentFormat: Omit<MenuAction, 'onPress'>;
-  shareDocument: ShareExport;
-  shareData: ShareExport;
+  fileStem: string;
+  documentFormat: 'pdf' | 'html';
+  renderDocument(onProgress: ProgressListener): Promise<Html>;
+  serializeData(onProgress: ProgressListener): Promise<string>;
 }
 
 /** A row that asks for the format of an export, and shows progress while it is made. */
-export function ExportRow({ title, caption, documentFormat, shareDocument, shareData }: Props) {
+export function ExportRow(props: Props) {
+  const { title, caption, fileStem, documentFormat, renderDocument, serializeData } = props;
   const { t } = useTranslation();
   const { askConfirmation } = useFeedback();
+  const { sharing } = useAdapters();
   const { state } = useSyncClient();
   const [isChoosing, setIsChoosing] = useState(false);
   const [percent, setPercent] = useState(0);
   const progressCaption =
     percent > 0 ? t('account.export.progress', { percent }) : t('account.export.preparing');
 
-  const { run: runExport, isRunning } = useAction(async (shareExport: ShareExport) => {
+  async function shareDocument() {
+    const document = await renderDocument(setPercent);
+    await (documentFormat === 'pdf'
+      ? sharing.sharePdf(fileStem, document)
+      : sharing.shareFile({
+          fileName: `${fileStem}.html`,
+          mimeType: 'text/html',
+          content: document.markup,
+        }));
+  }
+
+  async function shareData() {
+    const content = await serializeData(setPercent);
+    await sharing.shareFile({
+      fileName: `${fileStem}.json`,
+      mimeType: 'application/json',
+      content,
+    });
+  }
+
+  const { run: runExport, isRunning } = useAction(async (shareExport: () => Promise<void>) => {
     setPercent(0);
     const canExport =
       state.snapshots.getState().hasSynced ||
@@ -41,7 +64,7 @@ export function ExportRow({ title, caption, documentFormat, shareDocument, share
         confirmLabel: t('account.export.exportAnyway'),
       }));
     if (canExport) {
-      await shareExport(setPercent);
+      await shareExport();
     }
   });
 
@@ -60,7 +83,12 @@ export function ExportRow({ title, caption, documentFormat, shareDocument, share
           title={title}
           onClose={() => setIsChoosing(false)}
           actions={[
-            { ...documentFormat, onPress: () => void runExport(shareDocument) },
+            {
+              label: t(`account.export.${documentFormat}`),
+              caption: t(`account.export.${documentFormat}Caption`),
+              icon: 'file-document-outline',
+              onPress: () => void runExport(shareDocument),
+            },
             {
               label: t('account.export.json'),
               caption: t('account.export.jsonCaption'),

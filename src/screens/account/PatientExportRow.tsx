@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useAdapters } from '../../context/AdaptersContext';
 import { useFormatter } from '../../context/FormatterContext';
 import { useSyncClient } from '../../context/SessionContext';
 import { createFileStem } from '../../helpers/fileName';
@@ -13,36 +12,19 @@ import { ExportRow } from './ExportRow';
 export function PatientExportRow({ patient }: { patient: Patient }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { sharing } = useAdapters();
   const { state } = useSyncClient();
   const profile = useProfile();
-  const fileStem = createFileStem(t('account.export.recordFile'), patient.name, formatter.today);
-
-  async function shareDocument() {
-    const record = await readPatientRecord(state, patient);
-    await sharing.sharePdf(fileStem, renderPatientDocument({ t, formatter }, profile, record));
-  }
-
-  async function shareData() {
-    const content = serializePatient(profile, await readPatientRecord(state, patient));
-    await sharing.shareFile({
-      fileName: `${fileStem}.json`,
-      mimeType: 'application/json',
-      content,
-    });
-  }
-
+  const readRecord = () => readPatientRecord(state, patient);
   return (
     <ExportRow
       title={t('account.export.patient')}
       caption={t('account.export.patientCaption')}
-      documentFormat={{
-        label: t('account.export.pdf'),
-        caption: t('account.export.pdfCaption'),
-        icon: 'file-document-outline',
-      }}
-      shareDocument={shareDocument}
-      shareData={shareData}
+      fileStem={createFileStem(t('account.export.recordFile'), patient.name, formatter.today)}
+      documentFormat="pdf"
+      renderDocument={async () =>
+        renderPatientDocument({ t, formatter }, profile, await readRecord())
+      }
+      serializeData={async () => serializePatient(profile, await readRecord())}
     />
   );
 }

@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { RowGroup } from '../../components/Card';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
+import { RadioRow } from '../../components/RadioRow';
 import { colors, spacing, TOUCH_TARGET } from '../../constants/theme';
 import { useFormatter } from '../../context/FormatterContext';
 import { ADULT_AGE } from '../../domain/anthropometry';
@@ -39,8 +39,7 @@ function EquationRow({ estimate, isSelected, onPress }: RowProps) {
     );
   }
   return (
-    <Touchable role="radio" aria-checked={isSelected} onPress={() => onPress()} style={styles.row}>
-      <Icon name={isSelected ? 'radiobox-marked' : 'radiobox-blank'} size={20} />
+    <RadioRow isSelected={isSelected} onPress={onPress} style={styles.row}>
       <View style={styles.text}>
         <AppText variant={isSelected ? 'bodyStrong' : 'body'} style={styles.name}>
           {name}
@@ -49,7 +48,7 @@ function EquationRow({ estimate, isSelected, onPress }: RowProps) {
           {t('energyNeeds.kcal', { kcal: formatNumber(estimate.kcal) })}
         </AppText>
       </View>
-    </Touchable>
+    </RadioRow>
   );
 }
 

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { Avatar, IconDisc } from '../../components/Disc';
 import { LanguageRow } from '../../components/LanguageRow';
@@ -12,9 +11,9 @@ import { useFeedback } from '../../context/FeedbackContext';
 import { useWorkspace } from '../../context/SessionContext';
 import type { CompanionSnapshot } from '../../domain/companion';
 import { useAction } from '../../hooks/useAction';
-import { useSignOut } from '../../hooks/useSignOut';
 import { listReadings } from '../../sync/companionState';
 import { AccountSecurityRows } from '../account/AccountSecurityRows';
+import { SignOutButton } from '../account/SignOutButton';
 
 function PracticeSection({ nutritionist }: Pick<CompanionSnapshot, 'nutritionist'>) {
   const { t } = useTranslation();
@@ -55,7 +54,6 @@ export function AccountScreen() {
   const { t } = useTranslation();
   const { user } = useWorkspace();
   const state = useCompanionState();
-  const signOut = useSignOut(listReadings(state, 'queued').length);
   return (
     <Screen header={<TabHeader title={t('companion.tabs.account')} />}>
       <ScrollContent>
@@ -66,12 +64,7 @@ export function AccountScreen() {
         {state.snapshot && <PracticeSection nutritionist={state.snapshot.nutritionist} />}
         <SectionTitle title={t('companion.account.security')} />
         <AccountSecurityRows />
-        <Button
-          variant="outline"
-          icon="logout"
-          label={t('auth.signOut.action')}
-          onPress={signOut}
-        />
+        <SignOutButton unsentCount={listReadings(state, 'queued').length} />
       </ScrollContent>
     </Screen>
   );

@@ -1,12 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { ActionTile } from '../../components/ActionTile';
 import { Columns } from '../../components/Columns';
 import { METHOD_ICONS } from '../../components/finance/PaymentRow';
 import { FormSection } from '../../components/form/FormSection';
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
-import { colors, radii, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useFormatter } from '../../context/FormatterContext';
 import { useSyncClient } from '../../context/SessionContext';
@@ -36,30 +33,15 @@ export function MarkPaidCard({ payment }: { payment: Payment }) {
     <FormSection title={t('finance.markPaid.title')} icon="check">
       <Columns minimumWidth={58} gap={spacing.xs}>
         {PAYMENT_METHODS.map(method => (
-          <Touchable
+          <ActionTile
             key={method}
+            icon={METHOD_ICONS[method]}
+            label={t(`finance.methodShort.${method}`)}
             aria-label={t('finance.markPaid.action', { method: t(`finance.method.${method}`) })}
             onPress={() => markPaid.run(method)}
-            style={styles.method}
-          >
-            <Icon name={METHOD_ICONS[method]} />
-            <AppText variant="smallLabel" color="primary" numberOfLines={1}>
-              {t(`finance.methodShort.${method}`)}
-            </AppText>
-          </Touchable>
+          />
         ))}
       </Columns>
     </FormSection>
   );
 }
-
-const styles = StyleSheet.create({
-  method: {
-    paddingVertical: spacing.sm,
-    alignItems: 'center',
-    gap: 4,
-    borderWidth: 1,
-    borderColor: colors.primaryOutline,
-    borderRadius: radii.button,
-  },
-});

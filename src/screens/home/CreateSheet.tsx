@@ -1,14 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { ActionTile } from '../../components/ActionTile';
 import { Columns } from '../../components/Columns';
-import { IconDisc } from '../../components/Disc';
 import { PatientPickerSheet } from '../../components/patients/PatientPickerSheet';
 import { Sheet, type CloseSheet } from '../../components/Sheet';
-import { Touchable } from '../../components/Touchable';
-import { colors, radii, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 
 const CHOICES = [
   { name: 'patient', icon: 'account-plus-outline', route: 'PatientForm' },
@@ -57,31 +54,16 @@ export function CreateSheet({ onClose }: { onClose(): void }) {
       {closeSheet => (
         <Columns minimumWidth={100} gap={spacing.sm}>
           {CHOICES.map(({ name, icon, route }) => (
-            <Touchable
+            <ActionTile
               key={name}
+              isLarge
+              icon={icon}
+              label={t(`home.create.${name}`)}
               onPress={() => handleChoice(route, closeSheet)}
-              style={styles.tile}
-            >
-              <IconDisc icon={icon} size={48} />
-              <AppText variant="label" align="center">
-                {t(`home.create.${name}`)}
-              </AppText>
-            </Touchable>
+            />
           ))}
         </Columns>
       )}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  tile: {
-    paddingVertical: spacing.md,
-    alignItems: 'center',
-    gap: spacing.sm,
-    borderWidth: 1,
-    borderColor: colors.cardBorder,
-    borderRadius: radii.card,
-    backgroundColor: colors.card,
-  },
-});

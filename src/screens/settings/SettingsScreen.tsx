@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { Avatar, IconDisc } from '../../components/Disc';
 import { LanguageRow } from '../../components/LanguageRow';
@@ -13,9 +12,9 @@ import { useWorkspace } from '../../context/SessionContext';
 import { joinCaption } from '../../helpers/text';
 import { useQueue } from '../../hooks/useQueue';
 import { useProfile } from '../../hooks/useRecords';
-import { useSignOut } from '../../hooks/useSignOut';
 import type { ScreenProps, SettingsSection } from '../../types/navigation';
 import { AccountSecurityRows } from '../account/AccountSecurityRows';
+import { SignOutButton } from '../account/SignOutButton';
 import { getCityName } from './RegionFields';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
@@ -24,7 +23,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { user } = useWorkspace();
   const profile = useProfile();
   const unsentCount = useQueue().length;
-  const signOut = useSignOut(unsentCount + usePendingRecordingCount());
+  const pendingRecordingCount = usePendingRecordingCount();
   const openSection = (section: SettingsSection) => () =>
     navigation.navigate('SettingsForm', { section });
 
@@ -88,12 +87,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           />
         </RowGroup>
         <AccountSecurityRows />
-        <Button
-          variant="outline"
-          icon="logout"
-          label={t('auth.signOut.action')}
-          onPress={signOut}
-        />
+        <SignOutButton unsentCount={unsentCount + pendingRecordingCount} />
       </ScrollContent>
     </Screen>
   );

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
+import { RadioRow } from '../../components/RadioRow';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useSyncClient } from '../../context/SessionContext';
 import { useAction } from '../../hooks/useAction';
@@ -23,20 +22,18 @@ interface ValueProps {
 
 function ValueOption({ source, text, isChosen, onPress }: ValueProps) {
   return (
-    <Touchable
-      role="radio"
-      aria-checked={isChosen}
+    <RadioRow
+      isSelected={isChosen}
       onPress={onPress}
       style={[styles.option, isChosen && styles.chosen]}
     >
-      <Icon name={isChosen ? 'radiobox-marked' : 'radiobox-blank'} />
       <View style={styles.text}>
         <AppText variant="small" color="secondaryText">
           {source}
         </AppText>
         <AppText>{text}</AppText>
       </View>
-    </Touchable>
+    </RadioRow>
   );
 }
 
@@ -101,9 +98,6 @@ const styles = StyleSheet.create({
   field: { gap: spacing.xs, paddingVertical: 2 },
   option: {
     padding: spacing.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
     borderWidth: 1,
     borderColor: colors.cardBorder,
     borderRadius: radii.input,

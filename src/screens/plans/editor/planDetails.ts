@@ -7,7 +7,6 @@ import type { PlanContent } from '../../../domain/planVersions';
 import { sumDecimals } from '../../../helpers/decimal';
 import type { Formatter } from '../../../helpers/formatter';
 import type { Validators } from '../../../helpers/validation';
-import type { FormController } from '../../../hooks/useForm';
 import { LIMITS } from '../../../types/generated/limits';
 import type { CalendarDate, Schemas } from '../../../types/records';
 
@@ -24,7 +23,6 @@ export type PlanDetails = Record<Macro, string> & {
   instructions: string;
 };
 
-export type PlanForm = FormController<PlanDetails>;
 export type DetailsSchema = ReturnType<typeof createDetailsSchema>;
 
 export function createPlanDetails(

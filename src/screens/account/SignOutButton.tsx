@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { useFeedback } from '../context/FeedbackContext';
-import { useAccountSession } from '../context/SessionContext';
-import { useAction } from './useAction';
+import { Button } from '../../components/Button';
+import { useFeedback } from '../../context/FeedbackContext';
+import { useAccountSession } from '../../context/SessionContext';
+import { useAction } from '../../hooks/useAction';
 
 /** Signing out erases this phone's copy, so it warns about the `unsentCount` changes it would lose. */
-export function useSignOut(unsentCount: number): () => void {
+export function SignOutButton({ unsentCount }: { unsentCount: number }) {
   const { t } = useTranslation();
   const { askConfirmation } = useFeedback();
   const session = useAccountSession();
-  return useAction(async () => {
+  const signOut = useAction(async () => {
     const isConfirmed = await askConfirmation({
       title: t('auth.signOut.title'),
       message:
@@ -21,5 +22,13 @@ export function useSignOut(unsentCount: number): () => void {
     if (isConfirmed) {
       await session.endSession('requested');
     }
-  }).run;
+  });
+  return (
+    <Button
+      variant="outline"
+      icon="logout"
+      label={t('auth.signOut.action')}
+      onPress={signOut.run}
+    />
+  );
 }
