@@ -1,5 +1,5 @@
-import NativePicker from '@react-native-community/datetimepicker';
-import type { ComponentType } from 'react';
+import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, type ComponentType } from 'react';
 import { Platform } from 'react-native';
 import { colors } from '../constants/theme';
 
@@ -22,29 +22,47 @@ export interface DateTimePicker {
 
 const MINIMUM_DATE = new Date(1900, 0, 1, 12);
 
-function NativePickerView({ language, onChange, onCancel, ...props }: DateTimePickerProps) {
-  const iosDisplay = props.mode === 'date' ? 'inline' : 'spinner';
-  const platformProps =
-    Platform.OS === 'ios'
-      ? ({
-          display: iosDisplay,
-          // Times are shown in 24 hours, which the picker takes from its locale.
-          locale: language === 'en' ? 'en-GB' : language,
-          themeVariant: 'light',
-          accentColor: colors.primary,
-        } as const)
-      : { is24Hour: true };
+function InlinePicker({ mode, value, maximumDate, language, onChange }: DateTimePickerProps) {
   return (
     <NativePicker
-      {...props}
-      {...platformProps}
+      mode={mode}
+      value={value}
       minimumDate={MINIMUM_DATE}
-      onValueChange={(_event, value) => onChange(value)}
-      onDismiss={onCancel}
+      maximumDate={maximumDate}
+      display={mode === 'date' ? 'inline' : 'spinner'}
+      // Times are shown in 24 hours, which the picker takes from its locale.
+      locale={language === 'en' ? 'en-GB' : language}
+      themeVariant="light"
+      accentColor={colors.primary}
+      onValueChange={(_event, pickedValue) => onChange(pickedValue)}
     />
   );
 }
 
+/** The library's component opens the dialog again, resetting it, whenever a handler changes. */
+function DialogPicker({ mode, value, maximumDate, onChange, onCancel }: DateTimePickerProps) {
+  const handleChange = useEffectEvent(onChange);
+  const handleCancel = useEffectEvent(onCancel);
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      minimumDate: MINIMUM_DATE,
+      maximumDate,
+      is24Hour: true,
+      onValueChange: (_event, pickedValue) => handleChange(pickedValue),
+      onDismiss: () => handleCancel(),
+    }),
+  );
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+  return null;
+}
+
 export function createNativeDateTimePicker(): DateTimePicker {
-  return { presentation: Platform.OS === 'ios' ? 'inline' : 'dialog', View: NativePickerView };
+  return Platform.OS === 'ios'
+    ? { presentation: 'inline', View: InlinePicker }
+    : { presentation: 'dialog', View: DialogPicker };
 }
