@@ -35,7 +35,7 @@ const adapters = {
   lifecycle: createNativeLifecycle(),
   openDatabase: openAsyncStorageDatabase,
   recorder: createNativeRecorder(),
-  secrets: createKeychainStore(),
+  secrets: createKeychainStore(openAsyncStorageDatabase('installation')),
   sharing: createNativeSharing(),
 };
 
