@@ -5,8 +5,10 @@ import {
   saveAppointment,
   type AppointmentFields,
 } from '../src/sync/appointmentWrites';
+import { discardMutation } from '../src/sync/queueRules';
 import type { Appointment, Payment } from '../src/types/records';
 import { registerBackend } from './support/backend';
+import { createBackup } from './support/backup';
 import { createPractice } from './support/practice';
 import type { TestPhone } from './support/testPhone';
 
@@ -139,4 +141,71 @@ test('a booking that lost its slot is saved with its payment at a new time', asy
   await second.synchronize();
   expect(await listServerPayments()).toMatchObject([{ appointmentId: lostId, amount: 320 }]);
   expect(second.queue).toEqual([]);
+});
+
+test('discarding a conflicting attendance leaves no payment', async () => {
+  const { first, second, editAppointment, listServerPayments } = await setUpPractice();
+  await editAppointment(first, { status: 'cancelled' });
+  await editAppointment(second, { status: 'attended' });
+  await first.synchronize();
+  await second.synchronize();
+  await second.sync.editQueue(queue => discardMutation(queue, queue[0].id));
+  await second.synchronize();
+  expect([await listServerPayments(), second.queue]).toEqual([[], []]);
+});
+
+describe('sending changes again to a restored server', () => {
+  async function setUpBackup() {
+    const practice = await setUpPractice();
+    const restoreBackup = await createBackup(getBackend());
+    async function restoreAndResend() {
+      await practice.first.synchronize();
+      await restoreBackup();
+      await practice.first.synchronize();
+      await practice.first.retryQueue();
+    }
+    return { ...practice, restoreAndResend };
+  }
+
+  test('keeps one automatic payment, still paid', async () => {
+    const { first, editAppointment, readPayment, listServerPayments, restoreAndResend } =
+      await setUpBackup();
+    await editAppointment(first, { status: 'attended' });
+    await first.sync.updateRecord('payments', await readPayment(first), { paidDate: DAY.today });
+    await restoreAndResend();
+    expect(await listServerPayments()).toMatchObject([{ amount: 200, status: 'paid' }]);
+  });
+
+  test('does not bill a prepaid appointment twice', async () => {
+    const { server, first, appointment, editAppointment, listServerPayments, restoreAndResend } =
+      await setUpBackup();
+    await server.saveRecord('payments', {
+      patientId: appointment.patientId,
+      appointmentId: appointment.id,
+      amount: 150,
+      dueDate: DAY.today,
+      paidDate: DAY.today,
+    });
+    await editAppointment(first, { status: 'attended' });
+    await restoreAndResend();
+    expect(await listServerPayments()).toMatchObject([{ amount: 150, status: 'paid' }]);
+  });
+
+  test('does not bring back a deleted automatic payment', async () => {
+    const { first, editAppointment, readPayment, listServerPayments, restoreAndResend } =
+      await setUpBackup();
+    await editAppointment(first, { status: 'attended' });
+    await first.sync.deleteRecord('payments', await readPayment(first));
+    await restoreAndResend();
+    expect(await listServerPayments()).toEqual([]);
+  });
+
+  test('books the slot of a deleted appointment', async () => {
+    const { first, appointment, bookAppointment, listOnServer, restoreAndResend } =
+      await setUpBackup();
+    await first.sync.deleteRecord('appointments', appointment);
+    await bookAppointment(first, { price: 320 });
+    await restoreAndResend();
+    expect(await listOnServer('appointments')).toMatchObject([{ price: 320 }]);
+  });
 });

@@ -1,10 +1,6 @@
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { join } from 'node:path';
-import { promisify } from 'node:util';
 import { toActiveEnergyDays } from '../dev/seed/activeEnergy';
 import { signUpThroughApi } from '../dev/seed/apiSession';
-import { PYTHON, SERVER_DIRECTORY } from '../dev/stack/backend';
 import { toWallClock } from '../src/helpers/calendar';
 import { createInvite, unlinkPatientAccount } from '../src/services/companion.service';
 import { fetchChanges } from '../src/services/records.service';
@@ -12,14 +8,10 @@ import { CompanionClient } from '../src/sync/companionClient';
 import { listReadings } from '../src/sync/companionState';
 import { buildPatient } from '../tests/builders';
 import { registerBackend } from './support/backend';
+import { createBackup } from './support/backup';
 import { PASSWORD, TestPhone } from './support/testPhone';
 
 const getBackend = registerBackend();
-
-async function runBackupCommand(command: string, path: string) {
-  const options = { cwd: SERVER_DIRECTORY, env: getBackend().env };
-  await promisify(execFile)(PYTHON, ['-m', 'alecrim.backup', command, path], options);
-}
 
 /** A linked patient whose phone has the snapshot and has started sharing an empty health store. */
 async function setUp() {
@@ -115,11 +107,10 @@ test('a health store error is reported as a failed read', async () => {
 
 test('a server restored from a backup receives the days again', async () => {
   const { client, setWatchData, listKcalOnServer } = await setUp();
-  const path = join(getBackend().dataDirectory, `${randomUUID()}.backup`);
-  await runBackupCommand('create', path);
+  const restoreBackup = await createBackup(getBackend());
   setWatchData([450, 500]);
   await client.syncActivity();
-  await runBackupCommand('restore', path);
+  await restoreBackup();
   expect(await listKcalOnServer()).toEqual([]);
   await client.loop.requestSync();
   expect(await listKcalOnServer()).toEqual([450, 500]);

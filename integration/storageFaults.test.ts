@@ -1,6 +1,7 @@
 import { writeDraft } from '../src/storage/drafts';
 import { buildFood } from '../tests/builders';
 import { registerBackend } from './support/backend';
+import { createBackup } from './support/backup';
 import { createPractice } from './support/practice';
 import type { TestPhone } from './support/testPhone';
 
@@ -67,6 +68,32 @@ test.each([
     (await first.readRecords('patients')).length,
     (await listOnServer('foods')).length,
   ]).toEqual([1, 1]);
+});
+
+test('damage that several reads find at once resets the cache once', async () => {
+  const { first } = await setUp();
+  damageValues(first, /^replica\/.*\/patients\//);
+  await first.restart();
+  const onReplicaReset = jest.fn();
+  first.sync.state.onReplicaReset = onReplicaReset;
+  await Promise.all([first.readRecords('patients'), first.readRecords('patients')]);
+  expect(onReplicaReset).toHaveBeenCalledTimes(1);
+});
+
+test('damage found during the download of a restored server offers no deletion', async () => {
+  const { first } = await setUp();
+  const restoreBackup = await createBackup(getBackend());
+  await restoreBackup();
+  damageValues(first, /^replica\/.*\/patients\//);
+  await first.restart();
+  first.chooseFault = ({ params }) => {
+    if (params?.cursor === 0) {
+      void first.readRecords('patients');
+    }
+    return undefined;
+  };
+  await first.synchronize();
+  expect([(await first.readRecords('patients')).length, first.queue]).toEqual([1, []]);
 });
 
 test('an unreadable queue stops the launch instead of being replaced', async () => {

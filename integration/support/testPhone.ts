@@ -3,7 +3,7 @@ import { ApiError } from '../../src/services/apiError';
 import { signIn } from '../../src/services/auth.service';
 import { AccountSession, type Workspace } from '../../src/sync/accountSession';
 import { getPrimaryCollection, PRACTICE_KEYS } from '../../src/sync/collections';
-import type { Queue } from '../../src/sync/queueRules';
+import { retryMutation, type Queue } from '../../src/sync/queueRules';
 import type { SyncClient } from '../../src/sync/syncClient';
 import type { RecordOf, Resource } from '../../src/types/records';
 import { createFakeAdapters, type FakeAdapters } from '../../tests/fakes';
@@ -16,7 +16,7 @@ export type NetworkFault = 'dropRequest' | 'dropResponse' | 'rejectToken';
 export class TestPhone {
   readonly adapters: FakeAdapters;
   session: AccountSession;
-  /** Decides the fate of each request. */
+  /** Selects the fault to inject into each request, if any. */
   chooseFault: (request: AxiosRequestConfig) => NetworkFault | undefined = () => undefined;
 
   constructor(apiUrl: string) {
@@ -44,7 +44,7 @@ export class TestPhone {
     await this.session.startSession(await signIn(this.session.http, { email, password }), password);
   }
 
-  /** Forgets everything in memory, as a killed app does. */
+  /** Discards the in-memory state, as a killed app does. */
   async restart(): Promise<void> {
     this.sync.loop.stop();
     this.workspace.store.close();
@@ -54,6 +54,12 @@ export class TestPhone {
 
   synchronize(): Promise<void> {
     return this.sync.loop.requestSync();
+  }
+
+  /** Sends every failed mutation again. */
+  async retryQueue(): Promise<void> {
+    await this.sync.editQueue(queue => queue.map(({ id }) => id).reduce(retryMutation, queue));
+    await this.synchronize();
   }
 
   /** What a screen would show. A patient's records need `patientId`. */

@@ -10,6 +10,7 @@ import {
   buildRecord,
   buildUpdate,
   listChangedFields,
+  marksAttended,
   type Mutation,
 } from './mutations';
 import type { Queue } from './queueRules';
@@ -56,13 +57,9 @@ async function isSlotTaken(sync: SyncClient, appointment: Appointment): Promise<
   return findOverlappingAppointment(others, appointment) !== undefined;
 }
 
-function marksAttended({ record, baseValues }: Mutation): boolean {
-  return (record as Appointment).status === 'attended' && baseValues?.status !== 'attended';
-}
-
 /**
  * Shows the server's automatic payment at once, under the id that the server will give it. The
- * mutation has no changes, so it leaves the server's payment as it is.
+ * mutation has no changes, so only the server decides whether the payment exists.
  */
 async function buildPaymentMutations(
   sync: SyncClient,

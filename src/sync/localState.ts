@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { Mutex } from '../helpers/mutex';
 import { UnreadableValueError, type EncryptedStore } from '../storage/encryptedStore';
 import {
   getPartitionName,
@@ -30,6 +31,7 @@ export class LocalState {
   readonly snapshots = createStore<LocalSnapshot>(() => ({ queue: [], hasSynced: false }));
   /** Called when the replica was found damaged and must be downloaded again. */
   onReplicaReset: () => void = () => undefined;
+  private readonly replacementMutex = new Mutex();
 
   private constructor(
     private readonly store: EncryptedStore,
@@ -87,10 +89,7 @@ export class LocalState {
       if (!(error instanceof UnreadableValueError)) {
         throw error;
       }
-      if (this.replica === replica) {
-        await this.replaceReplica(await this.createNextReplica(), queue => queue);
-        this.onReplicaReset();
-      }
+      await this.resetReplica(replica);
     }
   }
 
@@ -101,22 +100,44 @@ export class LocalState {
     return replica;
   }
 
-  /** Switches to `replica` and transforms the queue in one transaction. */
-  async replaceReplica(replica: Replica, transform: (queue: Queue) => Queue): Promise<void> {
-    const previous = this.replica;
-    await this.queue.updateMutations(transform, { [GENERATION_KEY]: replica.generation });
-    await replica.loadPartitions(listQueuePartitions(this.getQueue()));
-    this.replica = replica;
-    this.publishChanges();
-    if (previous.generation !== replica.generation) {
-      await previous.erase();
-    }
+  /**
+   * Switches to `replica` and transforms the queue in one transaction. Does nothing if a reset came
+   * first, since `transform` can then be based on a replica that was being erased.
+   */
+  replaceReplica(replica: Replica, transform: (queue: Queue) => Queue): Promise<void> {
+    return this.replacementMutex.runExclusive(async () => {
+      if (replica.generation > this.replica.generation) {
+        await this.installReplica(replica, transform);
+      }
+    });
   }
 
   publishChanges(): void {
     this.overlay.update(this.replica, this.getQueue());
     const hasSynced = this.replica.position.syncedThrough !== null;
     this.snapshots.setState({ queue: this.getQueue(), hasSynced });
+  }
+
+  /** Several reads can find the same damage at once; only the first resets. */
+  private resetReplica(damaged: Replica): Promise<void> {
+    return this.replacementMutex.runExclusive(async () => {
+      if (this.replica === damaged) {
+        await this.installReplica(await this.createNextReplica(), queue => queue);
+        this.onReplicaReset();
+      }
+    });
+  }
+
+  private async installReplica(
+    replica: Replica,
+    transform: (queue: Queue) => Queue,
+  ): Promise<void> {
+    const previous = this.replica;
+    await this.queue.updateMutations(transform, { [GENERATION_KEY]: replica.generation });
+    await replica.loadPartitions(listQueuePartitions(this.getQueue()));
+    this.replica = replica;
+    this.publishChanges();
+    await previous.erase();
   }
 }
 

@@ -3,6 +3,7 @@ import isEqual from 'fast-deep-equal';
 import { v4 as createUuid } from 'uuid';
 import { LIMITS } from '../types/generated/limits';
 import type {
+  Appointment,
   FieldValues,
   RecordMetadata,
   RecordOf,
@@ -61,6 +62,17 @@ export function isCreation(mutation: Mutation): boolean {
   return mutation.action === 'put' && mutation.baseValues === null;
 }
 
+/** Sending such an update could only create a record that the server has declined or deleted. */
+export function hasNoChanges(mutation: Mutation): boolean {
+  return mutation.baseValues !== null && listChangedFields(mutation).length === 0;
+}
+
+/** Whether `mutation` is one for which the server creates an automatic payment. */
+export function marksAttended({ action, record, baseValues }: Mutation): boolean {
+  const isAttended = (record as Appointment).status === 'attended';
+  return action === 'put' && isAttended && baseValues?.status !== 'attended';
+}
+
 /** The id of the patient that the mutation's record is or belongs to. */
 export function getPatientId({ resource, record }: Mutation): string | undefined {
   return resource === 'patients' ? record.id : record.patientId;
@@ -91,8 +103,8 @@ export function buildCreation<R extends WritableResource>(
 }
 
 /**
- * `original` is the record as the form opened it. With no `changes`, the mutation creates
- * `original` if the server lacks it and otherwise changes nothing.
+ * `original` is the record as the form opened it. With no `changes`, the mutation is never sent,
+ * and shows `original` until the next pull.
  */
 export function buildUpdate<R extends WritableResource>(
   resource: R,

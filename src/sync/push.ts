@@ -2,7 +2,7 @@ import { ApiError } from '../services/apiError';
 import type { HttpClient } from '../services/httpClient';
 import { deleteRecord, putRecord } from '../services/records.service';
 import type { LocalState } from './localState';
-import { pickValues, type Mutation, type MutationFailure } from './mutations';
+import { hasNoChanges, pickValues, type Mutation, type MutationFailure } from './mutations';
 import { listBlockedMutations, updateMutation } from './queueRules';
 
 /** Resolves to the server's final refusal, or to null on success. Rejects if a retry can help. */
@@ -41,7 +41,7 @@ export async function pushMutations(
 
   for (let mutation = findNextMutation(); mutation; mutation = findNextMutation()) {
     const { id } = mutation;
-    const failure = await sendMutation(api, mutation);
+    const failure = hasNoChanges(mutation) ? null : await sendMutation(api, mutation);
     if (failure) {
       await state.updateQueue(queue =>
         updateMutation(queue, id, failed => ({ ...failed, failure })),

@@ -54,3 +54,14 @@ test("discarding an appointment's creation keeps its payment, unlinked", () => {
     { record: { id: payment.record.id, appointmentId: null } },
   ]);
 });
+
+test('deleting a refused booking keeps its payment, unlinked', () => {
+  const appointment = buildAppointment();
+  const creation = markFailed(buildCreation('appointments', appointment));
+  const payment = buildCreation('payments', buildPayment({ appointmentId: appointment.id }));
+  const deletion = buildDeletion('appointments', appointment);
+  expect(appendMutation([creation, payment], deletion)).toMatchObject([
+    { record: { id: payment.record.id, appointmentId: null } },
+    deletion,
+  ]);
+});

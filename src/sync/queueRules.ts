@@ -54,6 +54,20 @@ function excludeMutations(queue: Queue, excluded: Mutation[]): Queue {
   return queue.filter(mutation => !excluded.includes(mutation));
 }
 
+/** A payment or consultation of a dropped new appointment is kept, without the link. */
+function dropMutations(queue: Queue, dropped: Mutation[]): Queue {
+  const lostIds = dropped.filter(isCreation).map(mutation => mutation.record.id);
+  const removeLink = <Values extends object>(values: Values): Values =>
+    'appointmentId' in values && lostIds.includes(String(values.appointmentId))
+      ? { ...values, appointmentId: null }
+      : values;
+  return excludeMutations(queue, dropped).map(mutation => ({
+    ...mutation,
+    record: removeLink(mutation.record),
+    baseValues: mutation.baseValues && removeLink(mutation.baseValues),
+  }));
+}
+
 /** One mutation with the effect of `earlier` and then `latest`, all for the same record. */
 function combineMutations(earlier: Mutation[], latest: Mutation): Mutation {
   if (earlier.some(isCreation)) {
@@ -78,7 +92,7 @@ export function appendMutation(queue: Queue, mutation: Mutation): Queue {
     const dependents = blocked.filter(
       other => isPatient && getPatientId(other) === mutation.record.id,
     );
-    return [...excludeMutations(queue, [...superseded, ...dependents]), mutation];
+    return [...dropMutations(queue, [...superseded, ...dependents]), mutation];
   }
   const [first, ...rest] = superseded;
   if (!first) {
@@ -112,19 +126,8 @@ function outlivesAppointment(mutation: Mutation, discarded: Mutation[]): boolean
   return isAppointmentDiscarded && mutation.resource !== 'appointments';
 }
 
-/** A payment or consultation of a discarded new appointment is kept, without the link. */
 export function discardMutation(queue: Queue, mutationId: string): Queue {
-  const discarded = listDiscardedMutations(queue, mutationId);
-  const lostIds = discarded.filter(isCreation).map(mutation => mutation.record.id);
-  const removeLink = <Values extends object>(values: Values): Values =>
-    'appointmentId' in values && lostIds.includes(String(values.appointmentId))
-      ? { ...values, appointmentId: null }
-      : values;
-  return excludeMutations(queue, discarded).map(mutation => ({
-    ...mutation,
-    record: removeLink(mutation.record),
-    baseValues: mutation.baseValues && removeLink(mutation.baseValues),
-  }));
+  return dropMutations(queue, listDiscardedMutations(queue, mutationId));
 }
 
 /** A record that was deleted on the server can only be saved again under a new id. */
