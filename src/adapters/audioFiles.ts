@@ -12,7 +12,7 @@ import { AUDIO_BITS_PER_SECOND } from '../constants/audio';
 /** A value that `FormData.append` sends as a file. */
 export type UploadPart = Blob | { uri: string; name: string; type: string };
 
-/** Recordings on the phone. `pathIds` spell a directory under `<userId>/<patientId>/`. */
+/** Recordings on the phone. `pathIds` are path components: `[userId, patientId, …]`. */
 export interface AudioFiles {
   /** Creates the directory, excluded from backup, and resolves to its absolute path. */
   createDirectory(pathIds: string[]): Promise<string>;
@@ -22,7 +22,7 @@ export interface AudioFiles {
   /** The decodable milliseconds of a file that the recorder did not finalize. */
   measureUnfinalizedFile(pathIds: string[], fileName: string): Promise<number>;
   getUploadPart(pathIds: string[], fileName: string): UploadPart;
-  /** Deletes everything under the path that `pathIds` spell, starting with the user id. */
+  /** Deletes the directory recursively. Does nothing when it does not exist. */
   removeDirectory(pathIds: string[]): Promise<void>;
 }
 
