@@ -43,6 +43,24 @@ test('check 10: attendance at price 200 creates a pending payment', async ({ pho
     .toMatchObject({ items: [{ amount: 200, status: 'pending' }] });
 });
 
+test('marking attended offers to open the new payment', async ({ phone, account }) => {
+  await createAppointment(account, (await createPatient(account)).id);
+  await phone.launch(account);
+  await phone.openTab('Schedule');
+  await phone.tapRow('Ana Ribeiro');
+  await phone.tap('Mark attended');
+  await phone.tap('Open payment');
+  await phone.expectText('Mark paid today');
+});
+
+test('the form says that a free appointment adds no payment', async ({ phone, account }) => {
+  await createPatient(account);
+  await phone.launch(account);
+  await openBookingForm(phone, '10:00', 'Ana Ribeiro');
+  await phone.fillFields({ Price: '0' });
+  await phone.expectText('At a price of 0, marking it attended adds no payment.');
+});
+
 test('a tapped slot books its time with the default price and duration', async ({
   phone,
   account,

@@ -24,7 +24,7 @@ export interface AdherenceDay {
   status: AdherenceStatus;
 }
 
-export interface AdherenceSummary {
+interface AdherenceSummary {
   /** The days that have both data and a target. */
   ratedDayCount: number;
   onTargetDayCount: number;

@@ -19,7 +19,7 @@ export type BmiClass =
   | 'obesity2'
   | 'obesity3';
 
-export type MetabolicRisk = 'notIncreased' | 'increased' | 'substantiallyIncreased';
+type MetabolicRisk = 'notIncreased' | 'increased' | 'substantiallyIncreased';
 
 export const ADULT_AGE = 19;
 export const LIPSCHITZ_AGE = 60;

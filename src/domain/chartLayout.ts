@@ -18,7 +18,7 @@ const VALUE_TICK_COUNT = 3;
 const CHARACTER_WIDTH = 0.58;
 const LABEL_GAP = 8;
 
-export type DateTickUnit = 'day' | 'month' | 'monthYear';
+type DateTickUnit = 'day' | 'month' | 'monthYear';
 export type MarkedPlan = Pick<Plan, 'version' | 'startDate'>;
 
 export interface ChartOptions {
@@ -33,13 +33,13 @@ export interface ChartOptions {
   formatPlanLabel(version: number): string;
 }
 
-export interface Position {
+interface Position {
   x: number;
   y: number;
 }
 
 /** `y` is the baseline. */
-export interface ChartLabel extends Position {
+interface ChartLabel extends Position {
   text: string;
   anchor: 'middle' | 'end';
 }
@@ -169,7 +169,7 @@ export function calculateChartLayout(options: ChartOptions): ChartLayout {
   };
 }
 
-export interface TouchArea {
+interface TouchArea {
   left: number;
   top: number;
   width: number;

@@ -10,7 +10,7 @@ export type ConsultationPhase =
   | { name: 'remote' }
   | { name: 'failed'; cause: FailureCause; canRetry: boolean };
 
-export interface PhoneState {
+interface PhoneState {
   recording: Recording | null;
   /** Whether `recording` is the active one. */
   isActive: boolean;

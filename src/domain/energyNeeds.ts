@@ -23,7 +23,7 @@ export interface EnergyInputs {
   leanMassKg: number | null;
 }
 
-export type RestingEnergy =
+type RestingEnergy =
   { status: 'calculated'; kcal: number } | { status: 'outsideAges' | 'needsSex' | 'needsLeanMass' };
 
 /** Kcal = constant + perKg·weight + perCm·height + perYear·age. */
@@ -110,7 +110,7 @@ export function calculateRestingEnergy(
 
 export type ActivityLevel = 'sedentary' | 'light' | 'moderate' | 'vigorous' | 'extreme';
 
-export interface ActivityFactor {
+interface ActivityFactor {
   level: ActivityLevel;
   factor: number;
 }
@@ -142,7 +142,7 @@ export function findActivityFactor(equation: EnergyEquation, level: ActivityLeve
   return scale.find(entry => entry.level === level) ?? nearest ?? scale[0];
 }
 
-export interface EnergyTarget {
+interface EnergyTarget {
   expenditureKcal: number;
   /** The expenditure plus the adjustment. */
   neededKcal: number;

@@ -2,7 +2,7 @@ import type { Instant, Patient } from '../types/records';
 
 export const INVITE_CODE_LENGTH = 6;
 
-export type InviteState =
+type InviteState =
   { status: 'linked' | 'none' } | { status: 'open' | 'expired'; code: string; expiresAt: Instant };
 
 export function getInviteState(patient: Patient, now: number): InviteState {

@@ -8,7 +8,7 @@ export const KCAL_PER_GRAM = { protein: 4, carb: 4, fat: 9 } as const;
 
 export type Macro = (typeof MACROS)[number];
 export type Nutrient = Macro | 'kcal';
-export type Portion = Pick<FoodPortion, 'grams' | `${Nutrient}100`>;
+type Portion = Pick<FoodPortion, 'grams' | `${Nutrient}100`>;
 
 /** Energy in whole kcal and macros in grams to one decimal. */
 export interface NutrientTotals extends Record<Nutrient, number> {

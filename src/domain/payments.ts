@@ -13,7 +13,7 @@ const STATUS_ORDER = ['overdue', 'pending', 'paid'] as const;
 export const PAYMENT_METHODS = ['pix', 'cash', 'card', 'transfer'] as const;
 
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
-export type PaymentStatus = Payment['status'];
+type PaymentStatus = Payment['status'];
 export type PaymentFilter = PaymentStatus | 'all';
 
 /** Use this, never `payment.status`, which is only as recent as the record's last download. */

@@ -87,7 +87,7 @@ function toAscii(text: string, maximumLength: number): string {
     .trim();
 }
 
-export interface PixCharge {
+interface PixCharge {
   key: string;
   name: string;
   city: string;

@@ -11,7 +11,7 @@ const MINIMUM_ACTIVITY_DAY_COUNT = 3;
 /** How long before a version starts an assessment can still be its starting weight. */
 const BASELINE_MAXIMUM_AGE_DAYS = 14;
 
-export interface ValueChange {
+interface ValueChange {
   from: number;
   to: number;
 }

@@ -31,7 +31,7 @@ const FOUR_SITES: readonly SkinfoldSite[] = [
 ];
 const SKINFOLD_SITES: readonly SkinfoldSite[] = [...SEVEN_SITES, 'bicepsMm'];
 
-export interface SkinfoldEquation {
+interface SkinfoldEquation {
   sites: readonly SkinfoldSite[];
   /** The ages of the study's subjects, inclusive. */
   ages: { minimum: number; maximum: number };

@@ -32,10 +32,10 @@ const DATE_PATTERNS = {
 };
 const RELATIVE_DAY_KEYS = ['common.yesterday', 'common.today', 'common.tomorrow'] as const;
 
-export type DateStyle = keyof typeof DATE_PATTERNS.en;
+type DateStyle = keyof typeof DATE_PATTERNS.en;
 export type Formatter = ReturnType<typeof createFormatter>;
 
-export interface FormatterOptions {
+interface FormatterOptions {
   language: Language;
   timeZone: string;
   currency: string;

@@ -1,6 +1,6 @@
-export type NumberProblem = 'invalid' | 'ambiguous';
+type NumberProblem = 'invalid' | 'ambiguous';
 
-export interface NumberContext {
+interface NumberContext {
   /** The field's upper limit. */
   maximum: number;
   /** The most decimal places that the field stores, if it limits them. */

@@ -5,12 +5,12 @@ import { roundHalfUp } from './decimal';
 import type { Formatter } from './formatter';
 import { parseNumber } from './parseNumber';
 
-export interface NumberLimits {
+interface NumberLimits {
   minimum: number;
   maximum: number;
 }
 
-export interface NumberOptions {
+interface NumberOptions {
   unit?: string;
   /** 0 for an integer, 2 for money. Unlimited by default. */
   fractionDigits?: number;

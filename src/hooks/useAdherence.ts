@@ -14,7 +14,7 @@ import { ACTIVITY_BY_DATE, PLAN_TARGETS, PRACTICE_KEYS } from '../sync/collectio
 import type { Instant } from '../types/records';
 import { useCollection, usePatientRecords, usePracticeRecords } from './useRecords';
 
-export interface PatientAdherence {
+interface PatientAdherence {
   /** The last 14 days, oldest first. */
   days: AdherenceDay[];
   lastSyncTime: Instant | null;

@@ -1,24 +1,14 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useFeedback } from '../context/FeedbackContext';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 /** Asks before a screen with edits closes, by button, gesture or the Android back key. */
 export function useDiscardGuard(hasEdits: boolean, isBypassed?: RefObject<boolean>): void {
-  const { t } = useTranslation();
-  const { askConfirmation } = useFeedback();
+  const confirmDiscard = useDiscardConfirmation();
   const navigation = useNavigation();
 
   usePreventRemove(hasEdits, async ({ data }) => {
-    const canClose =
-      isBypassed?.current ||
-      (await askConfirmation({
-        title: t('common.discardTitle'),
-        message: t('common.discardMessage'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.keepEditing'),
-        isDestructive: true,
-      }));
+    const canClose = isBypassed?.current || (await confirmDiscard());
     if (canClose) {
       navigation.dispatch(data.action);
     }

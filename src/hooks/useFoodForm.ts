@@ -8,7 +8,7 @@ import { useForm } from './useForm';
 
 const limits = LIMITS.FoodValues;
 
-export type FoodFields = Omit<LibraryFood, 'id'>;
+type FoodFields = Omit<LibraryFood, 'id'>;
 export type FoodFormController = ReturnType<typeof useFoodForm>;
 
 /** `key` identifies the row while others are added and removed. */

@@ -3,11 +3,11 @@ import { useRef, useState } from 'react';
 import { ValidationError, type Schema } from 'yup';
 import { useAction } from './useAction';
 
-export interface FormInput {
+interface FormInput {
   focus(): void;
 }
 
-export interface FormOptions<Values, Output> {
+interface FormOptions<Values, Output> {
   /** Read once. Numeric fields hold their text, which `schema` casts. */
   initialValues: Values;
   schema: Schema<Output>;

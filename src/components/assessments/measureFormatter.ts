@@ -19,7 +19,7 @@ const UNITS = {
 
 export const MISSING_VALUE = '—';
 
-export type MeasureFormatter = ReturnType<typeof createMeasureFormatter>;
+type MeasureFormatter = ReturnType<typeof createMeasureFormatter>;
 
 export function createMeasureFormatter(t: TFunction, { formatDecimal, formatNumber }: Formatter) {
   function getUnit(measure: BodyMeasure): string {

@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFeedback } from '../../context/FeedbackContext';
 import { useSyncClient } from '../../context/SessionContext';
 import { describeError } from '../../hooks/useAction';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useFoodForm } from '../../hooks/useFoodForm';
 import type { Food } from '../../types/records';
 import { Button } from '../Button';
@@ -21,7 +21,7 @@ interface Props {
 export function NewFoodSheet({ initialName, onCreate, onCancel }: Props) {
   const { t } = useTranslation();
   const sync = useSyncClient();
-  const { askConfirmation } = useFeedback();
+  const confirmDiscard = useDiscardConfirmation();
   const [isOpen, setIsOpen] = useState(true);
   // A toast would be hidden behind the sheet.
   const [saveError, setSaveError] = useState<string>();
@@ -41,15 +41,7 @@ export function NewFoodSheet({ initialName, onCreate, onCancel }: Props) {
     if (createdFood.current) {
       return onCreate(createdFood.current);
     }
-    const canDiscard =
-      !form.formik.dirty ||
-      (await askConfirmation({
-        title: t('common.discardTitle'),
-        message: t('common.discardMessage'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.keepEditing'),
-        isDestructive: true,
-      }));
+    const canDiscard = !form.formik.dirty || (await confirmDiscard());
     return canDiscard ? onCancel() : setIsOpen(true);
   }
 

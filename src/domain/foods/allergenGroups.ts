@@ -1,5 +1,5 @@
 /** Comma-separated phrases in English and Portuguese. Case, accents and plurals do not matter. */
-export interface AllergenGroup {
+interface AllergenGroup {
   /** How a patient's record names the group. */
   triggers: string;
   /** Phrases of food names that belong to the group. */

@@ -37,7 +37,7 @@ function pluralizeName(name: string): string | null {
   return plural ? plural + separator + (pluralizeName(rest) ?? rest) : null;
 }
 
-export interface MeasureCount {
+interface MeasureCount {
   text: string;
   isApproximate: boolean;
 }

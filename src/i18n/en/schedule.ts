@@ -67,6 +67,7 @@ export const schedule = {
     details: 'Details',
     date: 'Date',
     statusHint: 'Marking it attended adds a pending payment.',
+    freeStatusHint: 'At a price of 0, marking it attended adds no payment.',
     conflict: '{{name}} is booked for {{time}}.',
     useFreeTime: 'Next free time: {{time}}',
     save: 'Save appointment',

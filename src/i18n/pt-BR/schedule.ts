@@ -69,6 +69,7 @@ export const schedule: typeof en.schedule = {
     details: 'Detalhes',
     date: 'Data',
     statusHint: 'Marcar como realizada cria um pagamento pendente.',
+    freeStatusHint: 'Com preço 0, marcar como realizada não cria pagamento.',
     conflict: '{{name}} tem consulta no horário {{time}}.',
     useFreeTime: 'Próximo livre: {{time}}',
     save: 'Salvar agendamento',

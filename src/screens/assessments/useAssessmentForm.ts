@@ -19,10 +19,10 @@ import type { Assessment, Patient } from '../../types/records';
 
 const limits = LIMITS.AssessmentValues;
 
-export type ProtocolChoice = SkinfoldProtocol | 'none';
+type ProtocolChoice = SkinfoldProtocol | 'none';
 type SexChoice = ReferenceSex | '';
 
-export interface AssessmentFormOptions {
+interface AssessmentFormOptions {
   patient: Patient;
   /** The assessment as the form opened it, or null for a new one. */
   original: Assessment | null;

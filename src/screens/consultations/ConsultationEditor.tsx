@@ -14,6 +14,7 @@ import { formatElapsedTime } from '../../domain/recording';
 import { joinCaption } from '../../helpers/text';
 import { useAction } from '../../hooks/useAction';
 import { useStoredDraft } from '../../hooks/useConsultationDraft';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import type { ConsultationDraft } from '../../storage/consultationDrafts';
 import type { Consultation, Patient } from '../../types/records';
 import { useAttendanceOffer } from '../schedule/useAttendanceOffer';
@@ -72,7 +73,8 @@ function ConsultationForm(props: FormProps) {
   const { patient, consultation, appointmentId, storedDraft, onDiscarded } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { askConfirmation, showToast } = useFeedback();
+  const { showToast } = useFeedback();
+  const confirmDiscard = useDiscardConfirmation();
   const offerAttendance = useAttendanceOffer(
     patient.id,
     consultation?.appointmentId ?? appointmentId,
@@ -88,14 +90,7 @@ function ConsultationForm(props: FormProps) {
     },
   });
   const discard = useAction(async () => {
-    const isConfirmed = await askConfirmation({
-      title: t('common.discardTitle'),
-      message: t('common.discardMessage'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+    if (await confirmDiscard()) {
       await autosave.removeDraft();
       onDiscarded();
     }

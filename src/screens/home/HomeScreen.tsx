@@ -58,6 +58,7 @@ export function HomeScreen() {
   const navigation = useNavigation();
   const { name } = useProfile();
   const [openedAppointment, setOpenedAppointment] = useState<Appointment | null>(null);
+  const isEmpty = usePracticeRecords('patients')?.length === 0;
   const actions = (
     <>
       <IconButton
@@ -74,7 +75,8 @@ export function HomeScreen() {
   );
   return (
     <Screen header={<GreetingHeader title={name} actions={actions} />}>
-      <ScrollContent>
+      {/* The key resets the scroll position when the first patient replaces the first steps. */}
+      <ScrollContent key={String(isEmpty)}>
         <HomeContent onPressAppointment={setOpenedAppointment} />
       </ScrollContent>
       {openedAppointment && (

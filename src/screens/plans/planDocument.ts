@@ -25,7 +25,7 @@ const STYLES = `
   .note { margin-top: 6pt; padding: 6pt 10pt; border-radius: 6pt; background: ${colors.page}; font-size: 10pt; }
 `;
 
-export interface PlanDocumentOptions {
+interface PlanDocumentOptions {
   plan: Plan;
   patient: Pick<Patient, 'name' | 'allergies'>;
   author: PrintDocument['author'];

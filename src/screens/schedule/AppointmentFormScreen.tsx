@@ -32,7 +32,7 @@ function AppointmentForm({ original, params }: Omit<AppointmentFormOptions, 'onS
   const sync = useSyncClient();
   const { currencySymbol, formatDayAndTime } = useFormatter();
   const { askConfirmation, showToast } = useFeedback();
-  const { form, slot, type } = useAppointmentForm({
+  const { form, slot, type, isFree } = useAppointmentForm({
     original,
     params,
     onSaved(start) {
@@ -103,7 +103,7 @@ function AppointmentForm({ original, params }: Omit<AppointmentFormOptions, 'onS
         <FormSelect
           name="status"
           label={t('schedule.fields.status')}
-          hint={t('schedule.form.statusHint')}
+          hint={t(isFree ? 'schedule.form.freeStatusHint' : 'schedule.form.statusHint')}
           options={STATUSES.map(value => ({ value, label: t(`schedule.status.${value}`) }))}
         />
       </FormSection>

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
@@ -29,6 +29,7 @@ export function AppointmentSheet({ appointment: opened, onClose }: Props) {
   const appointment = useRecord('appointments', id, patientId) ?? opened;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isPatientOpen = useRoute().name === 'PatientDetail';
   const { today, timeZone, formatDay, formatMoney } = useFormatter();
   const { formatCaption } = useAppointmentTexts();
   const actions = useAppointmentActions(appointment);
@@ -78,7 +79,7 @@ export function AppointmentSheet({ appointment: opened, onClose }: Props) {
       icon: 'message-text-outline',
       onPress: actions.sendReminder,
     },
-    {
+    !isPatientOpen && {
       label: t('schedule.actions.openPatient'),
       icon: 'account-outline',
       onPress: actions.openPatient,

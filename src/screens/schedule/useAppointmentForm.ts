@@ -32,6 +32,7 @@ export function useAppointmentForm({ original, params, onSaved }: AppointmentFor
   const saveAppointment = useAppointmentSaving();
   const originalStart = original && toWallClock(original.start, timeZone);
   const durationOptions = { unit: t('units.min'), fractionDigits: 0 };
+  const priceOptions = { fractionDigits: 2 };
 
   /** An unchanged wall time keeps its instant, which matters in the hour that occurs twice. */
   function resolveStart({ date, time }: WallClock): Instant {
@@ -56,7 +57,7 @@ export function useAppointmentForm({ original, params, onSaved }: AppointmentFor
       time: requiredChoice<string>(),
       durationMin: requiredNumber(limits.durationMin, durationOptions),
       type: yup.string<AppointmentType>().nullable(),
-      price: requiredNumber(limits.price, { fractionDigits: 2 }),
+      price: requiredNumber(limits.price, priceOptions),
       status: requiredChoice<AppointmentStatus>(),
     }),
     async onSubmit({ date, time, ...fields }) {
@@ -84,5 +85,7 @@ export function useAppointmentForm({ original, params, onSaved }: AppointmentFor
       ? { start: resolveStart(form.values), durationMin }
       : null;
 
-  return { form, slot, type };
+  const isFree = readNumber(form.values.price, limits.price, priceOptions) === 0;
+
+  return { form, slot, type, isFree };
 }

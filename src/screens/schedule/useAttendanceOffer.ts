@@ -2,25 +2,23 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useFormatter } from '../../context/FormatterContext';
 import { buildAutomaticPayment } from '../../domain/payments';
-import { useAction } from '../../hooks/useAction';
 import { usePatientRecords, useRecord } from '../../hooks/useRecords';
-import { useAppointmentSaving } from './useAppointmentSaving';
+import { useStatusChange } from './useStatusChange';
 
-/** Returns an action that offers to mark the appointment attended, if it is still scheduled. */
+/** Returns a function that offers to mark the appointment attended, if it is still scheduled. */
 export function useAttendanceOffer(patientId: string, appointmentId: string | undefined) {
   const { t } = useTranslation();
-  const { askConfirmation, showToast } = useFeedback();
+  const { askConfirmation } = useFeedback();
   const { today, timeZone, formatMoney } = useFormatter();
-  const saveAppointment = useAppointmentSaving();
+  const changeStatus = useStatusChange();
   const appointment = useRecord('appointments', appointmentId, patientId);
   const payments = usePatientRecords('payments', patientId) ?? [];
 
-  return useAction(async () => {
+  return async () => {
     if (appointment?.status !== 'scheduled') {
       return;
     }
-    const attended = { ...appointment, status: 'attended' } as const;
-    const payment = buildAutomaticPayment(attended, payments, { today, timeZone });
+    const payment = buildAutomaticPayment(appointment, payments, { today, timeZone });
     const isConfirmed = await askConfirmation({
       title: t('schedule.attendanceOffer.title'),
       message: payment
@@ -29,13 +27,8 @@ export function useAttendanceOffer(patientId: string, appointmentId: string | un
       confirmLabel: t('schedule.actions.markAttended'),
       cancelLabel: t('schedule.attendanceOffer.decline'),
     });
-    if (!isConfirmed) {
-      return;
+    if (isConfirmed) {
+      await changeStatus(appointment, 'attended');
     }
-    if ((await saveAppointment(appointment, attended)) === 'slotTaken') {
-      showToast(t('schedule.slotTaken'), { tone: 'danger' });
-    } else {
-      showToast(t('schedule.statusChanged.attended'));
-    }
-  }).run;
+  };
 }

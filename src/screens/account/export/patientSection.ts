@@ -1,4 +1,5 @@
 /** One patient's whole record, oldest first within each section. */
+import { createMeasureFormatter } from '../../../components/assessments/measureFormatter';
 import { calculateBmi } from '../../../domain/anthropometry';
 import { sortAssessments } from '../../../domain/assessmentOrder';
 import { sortPlanVersions } from '../../../domain/planVersions';
@@ -16,18 +17,17 @@ import {
 } from './documentParts';
 import { renderPlan } from './planSection';
 
-const MEASURE_UNITS = {
-  weightKg: 'kg',
-  heightCm: 'cm',
-  waistCm: 'cm',
-  hipCm: 'cm',
-  armCm: 'cm',
-  thighCm: 'cm',
-  calfCm: 'cm',
-  bodyFatPct: 'percent',
-  leanMassKg: 'kg',
-} as const;
-const MEASURES = Object.keys(MEASURE_UNITS) as (keyof typeof MEASURE_UNITS)[];
+const MEASURES = [
+  'weightKg',
+  'heightCm',
+  'waistCm',
+  'hipCm',
+  'armCm',
+  'thighCm',
+  'calfCm',
+  'bodyFatPct',
+  'leanMassKg',
+] as const;
 
 function renderDetails({ t, formatter }: DocumentContext, { patient }: PatientRecord): Html {
   return renderFacts([
@@ -60,11 +60,11 @@ function describeSkinfolds({ t, formatter }: DocumentContext, { skinfolds }: Ass
 
 function renderAssessment(context: DocumentContext, assessment: Assessment): Html {
   const { t, formatter } = context;
+  const { getLabel, getUnit } = createMeasureFormatter(t, formatter);
   const measures = MEASURES.map(measure => {
     const value = assessment[measure];
-    const unit = t(`units.${MEASURE_UNITS[measure]}`);
-    const text = value === null ? null : `${formatter.formatDecimal(value, 2)} ${unit}`;
-    return [t(`assessments.fields.${measure}`), text] as const;
+    const text = value === null ? null : `${formatter.formatDecimal(value, 2)} ${getUnit(measure)}`;
+    return [getLabel(measure), text] as const;
   });
   return html`<h3>${formatter.formatDate(assessment.date, 'medium')}</h3>
     ${renderFacts([

@@ -28,7 +28,7 @@ type Request =
   | { kind: 'preview'; file: PickedFile; mapping?: ColumnMapping }
   | { kind: 'import'; file: PickedFile; mapping: ColumnMapping };
 
-export interface ImportFailure {
+interface ImportFailure {
   message: string;
   /** Absent when the file itself is the cause. */
   retry?(): void;

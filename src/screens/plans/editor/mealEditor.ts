@@ -14,7 +14,7 @@ export type PlanSheetRequest = {
 };
 export type MealSheetRequest = { kind: 'meal' | 'mealTime' | 'addFood'; mealId: string };
 export type ItemSheetRequest = { kind: 'item' | 'addSubstitution'; mealId: string; itemId: string };
-export type SheetRequest = PlanSheetRequest | MealSheetRequest | ItemSheetRequest;
+type SheetRequest = PlanSheetRequest | MealSheetRequest | ItemSheetRequest;
 
 export interface MealsDraft {
   meals: Meal[];

@@ -23,7 +23,7 @@ export type PlanDetails = Record<Macro, string> & {
   instructions: string;
 };
 
-export type DetailsSchema = ReturnType<typeof createDetailsSchema>;
+type DetailsSchema = ReturnType<typeof createDetailsSchema>;
 
 export function createPlanDetails(
   source: PlanContent | undefined,
