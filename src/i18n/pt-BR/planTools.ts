@@ -10,7 +10,7 @@ export const planTools: typeof en.planTools = {
     change: '{{before}} → {{after}}',
     changeCount_one: '{{count}} alteração',
     changeCount_other: '{{count}} alterações',
-    reached: 'A até 2% da meta diária.',
+    reached: 'Dentro de 2% da meta diária.',
     unreachable: 'Não é possível atingir a meta.',
     unreachableHint:
       'É o mais perto que as quantidades permitem. Adicione, remova ou destrave alimentos.',
