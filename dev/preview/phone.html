@@ -25,6 +25,11 @@
       [tabindex='0']:not([role]):focus {
         outline: none;
       }
+      /* A phone keeps a covered screen laid out. At zero size, a list would render every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
