@@ -76,6 +76,18 @@ def test_automatic_payment_is_due_on_the_later_day(
     assert list_payments(nutritionist)[0]["dueDate"] == expected_due_date
 
 
+@pytest.mark.parametrize(
+    ("saved_at", "expected_due_date"),
+    [("2027-01-13T22:00:00-03:00", "2027-01-13"), ("2030-01-01T12:00:00Z", "2027-01-20")],
+)
+def test_attendance_that_syncs_later_is_due_on_the_day_it_was_marked(
+    nutritionist, appointment, set_current_time, saved_at, expected_due_date
+):
+    set_current_time("2027-01-20T12:00:00Z")
+    set_status(nutritionist, appointment, "attended", savedAt=saved_at)
+    assert list_payments(nutritionist)[0]["dueDate"] == expected_due_date
+
+
 def test_free_appointment_is_not_billed(nutritionist, appointment):
     set_status(nutritionist, appointment, "attended", price=0)
     assert list_payments(nutritionist) == []

@@ -4,6 +4,7 @@ from tests.builders import (
     build_assessment,
     build_food,
     build_patient,
+    build_record,
     create_id,
     create_patient,
     create_record,
@@ -68,6 +69,15 @@ def test_record_cannot_move_to_another_patient(nutritionist):
     assessment = create_record(nutritionist, "assessments", body)
     body["patientId"] = create_patient(nutritionist)["id"]
     assert nutritionist.put(f"/assessments/{assessment['id']}", json=body).status_code == 422
+
+
+def test_transcript_sent_to_a_recording_consultation_makes_it_ready(nutritionist):
+    body = build_record(nutritionist, "consultations", consentedAt="2027-01-11T13:00:00Z")
+    consultation = create_record(nutritionist, "consultations", body)
+    response = nutritionist.put(
+        f"/consultations/{consultation['id']}", json={**body, "transcript": "Hello"}
+    )
+    assert response.json()["status"] == "ready"
 
 
 def test_derived_fields_cannot_be_written(nutritionist):

@@ -32,7 +32,7 @@ export function toLocalDate(date: CalendarDate): Date {
 const wallClockFormats = new Map<string, Intl.DateTimeFormat>();
 
 /** The zone's wall clock at `timestamp`, expressed as if it were a UTC timestamp. */
-function getWallTimestamp(timestamp: number, timeZone: string): number {
+function readWallTimestamp(timestamp: number, timeZone: string): number {
   let format = wallClockFormats.get(timeZone);
   if (!format) {
     format = new Intl.DateTimeFormat('en-US', {
@@ -50,6 +50,20 @@ function getWallTimestamp(timestamp: number, timeZone: string): number {
   const digits = format.format(timestamp).match(/\d+/g) ?? [];
   const [month = 1, day = 1, year = 0, hour = 0, minute = 0] = digits.map(Number);
   return Date.UTC(year, month - 1, day, hour % 24, minute);
+}
+
+const MAXIMUM_CACHED_TIMESTAMPS = 5000;
+const wallTimestamps = new Map<string, number>();
+
+/** Intl is slow, and each render of a schedule converts the same instants again. */
+function getWallTimestamp(timestamp: number, timeZone: string): number {
+  const key = `${timeZone} ${timestamp}`;
+  const wallTimestamp = wallTimestamps.get(key) ?? readWallTimestamp(timestamp, timeZone);
+  if (wallTimestamps.size >= MAXIMUM_CACHED_TIMESTAMPS) {
+    wallTimestamps.clear();
+  }
+  wallTimestamps.set(key, wallTimestamp);
+  return wallTimestamp;
 }
 
 /** A phone's time zone database can be older than the server's. */

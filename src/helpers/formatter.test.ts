@@ -4,7 +4,13 @@ import { createFormatter } from './formatter';
 
 function buildFormatter(language: Language) {
   const { t } = createI18n(language);
-  return createFormatter({ language, timeZone: 'America/Sao_Paulo', currency: 'BRL', today: '2027-01-11', t });
+  return createFormatter({
+    language,
+    timeZone: 'America/Sao_Paulo',
+    currency: 'BRL',
+    today: '2027-01-11',
+    t,
+  });
 }
 
 test.each([

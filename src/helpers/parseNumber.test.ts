@@ -29,6 +29,9 @@ test('a text that could be 1.5 or 1500 is ambiguous', () => {
   expect(parseNumber('1.500', GRAMS)).toBe('ambiguous');
 });
 
-test.each(['abc', '1e3', '1.2.3', '1,200,50', '12 34', '.', '0x10', 'Infinity'])('%j is invalid', text => {
-  expect(parseNumber(text, MONEY)).toBe('invalid');
-});
+test.each(['abc', '1e3', '1.2.3', '1,200,50', '12 34', '.', '0x10', 'Infinity'])(
+  '%j is invalid',
+  text => {
+    expect(parseNumber(text, MONEY)).toBe('invalid');
+  },
+);

@@ -31,24 +31,50 @@ function applyMutation(
     : mutation.record;
 }
 
+/** The queued state of each record of one resource, by id; null for a deleted one. */
+type QueuedRecords = Map<string, SyncedRecord | null>;
+
+interface CachedResult {
+  /** The objects that `entries` was computed from. */
+  inputs: unknown[];
+  entries: Entry[];
+}
+
+/** Keeps the identity of an unchanged collection, so that the results made from it stay valid. */
+function keepIfEqual<Value extends Iterable<unknown>>(
+  previous: Value | undefined,
+  next: Value,
+): Value {
+  return previous && isEqual([...previous], [...next]) ? previous : next;
+}
+
 export class Overlay {
-  /** The queued state of each record by id; null for a deleted one. */
-  private queuedRecords = new Map<Resource, Map<string, SyncedRecord | null>>();
+  private queuedRecords = new Map<Resource, QueuedRecords>();
+  private deletedPatientIds = new Set<string>();
   private replica: Replica | null = null;
-  private version = 0;
-  private readonly results = new Map<string, { version: number; entries: Entry[] }>();
+  private readonly results = new Map<string, CachedResult>();
 
   /** The primary partition of every mutation in `queue` must be loaded in `replica`. */
   update(replica: Replica, queue: Queue): void {
-    this.replica = replica;
-    this.version += 1;
-    this.queuedRecords = new Map();
+    const queuedRecords = new Map<Resource, QueuedRecords>();
     for (const mutation of queue) {
-      const records = this.queuedRecords.get(mutation.resource) ?? new Map();
+      const records = queuedRecords.get(mutation.resource) ?? new Map();
       const { id } = mutation.record;
       const current = records.has(id) ? records.get(id) : findConfirmedRecord(replica, mutation);
-      this.queuedRecords.set(mutation.resource, records.set(id, applyMutation(current, mutation)));
+      queuedRecords.set(mutation.resource, records.set(id, applyMutation(current, mutation)));
     }
+    for (const [resource, records] of queuedRecords) {
+      queuedRecords.set(resource, keepIfEqual(this.queuedRecords.get(resource), records));
+    }
+    const deletedPatients = [...(queuedRecords.get('patients') ?? [])].filter(
+      ([, patient]) => patient === null,
+    );
+    this.deletedPatientIds = keepIfEqual(
+      this.deletedPatientIds,
+      new Set(deletedPatients.map(([id]) => id)),
+    );
+    this.queuedRecords = queuedRecords;
+    this.replica = replica;
   }
 
   /**
@@ -56,20 +82,25 @@ export class Overlay {
    * array keeps its identity until its content changes.
    */
   getEntries<E extends Entry>(collection: Collection<E>, keys: readonly string[]): E[] | undefined {
-    const resultKey = getPartitionName(collection, keys.join());
-    const cached = this.results.get(resultKey);
-    if (cached?.version === this.version) {
-      return cached.entries as E[];
-    }
     const partitions = keys.map(key =>
       this.replica?.getLoadedPartition(getPartitionName(collection, key)),
     );
     if (!partitions.every(partition => partition !== undefined)) {
       return undefined;
     }
+    const inputs = [
+      ...partitions,
+      this.queuedRecords.get(collection.resource),
+      this.deletedPatientIds,
+    ];
+    const resultKey = getPartitionName(collection, keys.join());
+    const cached = this.results.get(resultKey);
+    if (cached?.inputs.every((input, index) => input === inputs[index])) {
+      return cached.entries as E[];
+    }
     const merged = this.mergeEntries(collection, keys, partitions.flat());
-    const entries = cached && isEqual(cached.entries, merged) ? cached.entries : merged;
-    this.results.set(resultKey, { version: this.version, entries });
+    const entries = keepIfEqual(cached?.entries, merged);
+    this.results.set(resultKey, { inputs, entries });
     return entries as E[];
   }
 
@@ -84,9 +115,9 @@ export class Overlay {
         entriesById.delete(id);
       }
     }
-    const patients = this.queuedRecords.get('patients');
-    return [...entriesById.values()].filter(
-      ({ patientId }) => !patientId || patients?.get(patientId) !== null,
-    );
+    const entries = [...entriesById.values()];
+    return this.deletedPatientIds.size === 0
+      ? entries
+      : entries.filter(({ patientId = '' }) => !this.deletedPatientIds.has(patientId));
   }
 }

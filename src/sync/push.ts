@@ -9,10 +9,9 @@ import { listBlockedMutations, updateMutation } from './queueRules';
 async function sendMutation(api: HttpClient, mutation: Mutation): Promise<MutationFailure | null> {
   const { action, resource, record, baseValues } = mutation;
   const request = { resource, recordId: record.id, idempotencyKey: mutation.id };
+  const body = { ...pickValues(resource, record), baseValues, savedAt: record.updatedAt };
   try {
-    await (action === 'delete'
-      ? deleteRecord(api, request)
-      : putRecord(api, request, { ...pickValues(resource, record), baseValues }));
+    await (action === 'delete' ? deleteRecord(api, request) : putRecord(api, request, body));
     return null;
   } catch (error) {
     if (!(error instanceof ApiError) || error.isRetryable) {

@@ -18,6 +18,9 @@ def apply_consultation_rules(
     if previous is None:
         awaits_audio = consultation.consented_at is not None and not consultation.transcript
         consultation.status = "recording" if awaits_audio else "ready"
+    elif consultation.status == "recording" and consultation.transcript:
+        # A phone sends again a transcript that a restored backup lacks.
+        consultation.status = "ready"
 
 
 def delete_consultation_audio(session: Session, consultation: ConsultationModel) -> None:

@@ -1,3 +1,4 @@
+from datetime import date
 from uuid import UUID, uuid5
 
 from sqlalchemy import select
@@ -8,7 +9,12 @@ from alecrim.payments.models import PaymentModel
 from alecrim.payments.schemas import Payment, PaymentValues
 from alecrim.profiles.service import get_practice_date, get_practice_time_zone
 from alecrim.records.resource import FieldValues, Resource
-from alecrim.records.service import check_patient_reference, create_record, delete_record
+from alecrim.records.service import (
+    check_patient_reference,
+    create_record,
+    delete_record,
+    get_saved_at,
+)
 from alecrim.sync.revisions import has_tombstone
 
 # Must equal AUTOMATIC_PAYMENT_NAMESPACE in the app's src/domain/payments.ts.
@@ -30,6 +36,15 @@ def is_billable(session: Session, appointment: AppointmentModel, payment_id: str
     return appointment.price > 0 and session.scalar(other_payments) is None
 
 
+def get_marking_date(session: Session, owner_id: str) -> date:
+    """Return the day on which the user saved this write. A clock that is ahead gives today."""
+    today = get_practice_date(session, owner_id)
+    saved_at = get_saved_at(session)
+    if saved_at is None:
+        return today
+    return min(saved_at.astimezone(get_practice_time_zone(session, owner_id)).date(), today)
+
+
 def create_automatic_payment(session: Session, appointment: AppointmentModel) -> None:
     owner_id = appointment.owner_id
     payment_id = get_automatic_payment_id(appointment.id, appointment.attendance_count)
@@ -43,7 +58,7 @@ def create_automatic_payment(session: Session, appointment: AppointmentModel) ->
         patient_id=appointment.patient_id,
         appointment_id=appointment.id,
         amount=appointment.price,
-        due_date=max(start_date, get_practice_date(session, owner_id)),
+        due_date=max(start_date, get_marking_date(session, owner_id)),
     )
     create_record(session, PAYMENTS, owner_id, payment_id, values)
 

@@ -11,7 +11,7 @@ from alecrim.records import service
 from alecrim.records.resource import Resource
 from alecrim.records.schemas import Page
 from alecrim.responses import create_json_response
-from alecrim.schemas import ApiModel, RecordId
+from alecrim.schemas import ApiModel, Instant, RecordId
 from alecrim.services import AppServices
 from alecrim.sync.idempotency import claim_idempotency_key
 
@@ -29,6 +29,7 @@ def create_record_router(resource: Resource[Any]) -> APIRouter:
         f"{record_schema.__name__}Write",
         __base__=resource.values_schema,
         base_values=(resource.values_schema | None, None),
+        saved_at=(Instant | None, None),
     )
 
     @router.get("", response_model=Page[record_schema])  # type: ignore[valid-type]
@@ -70,6 +71,7 @@ def create_record_router(resource: Resource[Any]) -> APIRouter:
         with services.database.begin_write() as session:
             if claim_idempotency_key(session, user.user_id, idempotency_key):
                 base_values = body.base_values  # type: ignore[attr-defined]
+                service.set_saved_at(session, body.saved_at)  # type: ignore[attr-defined]
                 values = cast(ApiModel, body)
                 record = service.put_record(
                     session, resource, user.user_id, id, values, base_values

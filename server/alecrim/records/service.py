@@ -1,5 +1,7 @@
 """Ownership, merge, revision and tombstone mechanics of every synced record."""
 
+from datetime import datetime
+
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
@@ -12,6 +14,16 @@ from alecrim.records.models import PatientRecordModel, RecordModel
 from alecrim.records.resource import FieldValues, ModelT, Resource
 from alecrim.schemas import ApiModel
 from alecrim.sync.revisions import has_tombstone, record_change
+
+
+def set_saved_at(session: Session, saved_at: datetime | None) -> None:
+    """Record when the user saved this write, which is earlier than now for an offline edit."""
+    session.info["saved_at"] = saved_at
+
+
+def get_saved_at(session: Session) -> datetime | None:
+    saved_at: datetime | None = session.info.get("saved_at")
+    return saved_at
 
 
 def get_owned_record(
