@@ -60,6 +60,8 @@ Alecrim is running. Ctrl-C stops it.
   Nutritionist  ${DEMO_LOGINS.nutritionistEmail}
   Patient       ${DEMO_LOGINS.patientEmail}
   Password      ${DEMO_LOGINS.password}
+
+Transcripts are samples unless a speech engine is configured; see docs/transcription.md.
 `);
 }
 

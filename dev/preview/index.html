@@ -29,7 +29,7 @@
       aside {
         display: grid;
         gap: 12px;
-        width: 260px;
+        width: 380px;
         padding: 20px;
         border-radius: 16px;
         background: #fff;
@@ -46,6 +46,7 @@
         gap: 4px;
       }
       #controls {
+        grid-template-columns: 1fr 1fr;
         gap: 12px;
       }
       select,
