@@ -25,7 +25,7 @@ def test_unchanged_put_takes_no_revision(nutritionist):
 
 
 def test_feed_is_paged(nutritionist, monkeypatch):
-    monkeypatch.setattr(feed, "MAXIMUM_PAGE_WEIGHT", 2)
+    monkeypatch.setattr(feed, "MAXIMUM_PAGE_WEIGHT", 6)
     patients = [create_patient(nutritionist) for _ in range(2)]
     first_page = pull_changes(nutritionist)
     last_page = pull_changes(nutritionist, first_page["cursor"])

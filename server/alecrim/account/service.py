@@ -14,7 +14,8 @@ from alecrim.records.service import delete_record
 
 def get_signed_in_user(session: Session, principal: Principal) -> User:
     """Check the device session again: it can be revoked while a password is being hashed."""
-    return session.get_one(User, check_device_session(session, principal).user_id)
+    check_device_session(session, principal)
+    return session.get_one(User, principal.user_id)
 
 
 def withdraw_from_practice(session: Session, user: User) -> None:

@@ -23,6 +23,7 @@ ACTIVITY_DAYS = Resource(
     values_schema=ActivityDayValues,
     record_schema=ActivityDay,
     is_shared_with_patient=True,
+    feed_weight=1,
 )
 
 

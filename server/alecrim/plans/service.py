@@ -52,7 +52,7 @@ PLANS: Resource[PlanModel] = Resource(
     apply_rules=create_plan_version,
     is_deletable=False,
     is_shared_with_patient=True,
-    feed_weight=8,
+    feed_weight=24,
 )
 PLAN_TEMPLATES: Resource[PlanTemplateModel] = Resource(
     name="planTemplates",
@@ -60,5 +60,5 @@ PLAN_TEMPLATES: Resource[PlanTemplateModel] = Resource(
     values_schema=PlanTemplateValues,
     record_schema=PlanTemplate,
     apply_rules=check_food_ownership,
-    feed_weight=8,
+    feed_weight=24,
 )

@@ -33,4 +33,4 @@ class Resource(Generic[ModelT]):
     # Whether a change is announced to the linked patient account.
     is_shared_with_patient: bool = False
     # The share of a feed page that one record takes; larger documents make shorter pages.
-    feed_weight: int = 1
+    feed_weight: int = 3

@@ -10,20 +10,30 @@ from alecrim.resources import RESOURCES_BY_NAME
 from alecrim.sync.models import Change, DatabaseState
 from alecrim.sync.schemas import ChangedRecords, ChangePage, Tombstone
 
-MAXIMUM_PAGE_WEIGHT = 1000
+MAXIMUM_PAGE_WEIGHT = 3000
 
 
 def get_database_state(session: Session) -> DatabaseState:
     return session.scalars(select(DatabaseState)).one()
 
 
-def limit_page_weight(changes: Sequence[Change]) -> Sequence[Change]:
+def select_page_changes(session: Session, owner_id: str, cursor: int) -> tuple[list[Change], bool]:
+    """Return the changes after cursor that fit one page, and whether more follow."""
+    query = (
+        select(Change)
+        .where(Change.owner_id == owner_id, Change.revision > cursor)
+        .order_by(Change.revision)
+        .execution_options(yield_per=100)
+    )
+    changes: list[Change] = []
     page_weight = 0
-    for index, change in enumerate(changes):
-        page_weight += RESOURCES_BY_NAME[change.resource].feed_weight
-        if page_weight > MAXIMUM_PAGE_WEIGHT:
-            return changes[:index]
-    return changes
+    with session.scalars(query) as candidates:
+        for change in candidates:
+            page_weight += RESOURCES_BY_NAME[change.resource].feed_weight
+            if page_weight > MAXIMUM_PAGE_WEIGHT:
+                return changes, True
+            changes.append(change)
+    return changes, False
 
 
 def load_changed_records(session: Session, changes: Sequence[Change]) -> ChangedRecords:
@@ -41,20 +51,14 @@ def load_changed_records(session: Session, changes: Sequence[Change]) -> Changed
 
 def read_change_page(session: Session, owner_id: str, cursor: int) -> ChangePage:
     server_time = get_current_time()
-    candidates = session.scalars(
-        select(Change)
-        .where(Change.owner_id == owner_id, Change.revision > cursor)
-        .order_by(Change.revision)
-        .limit(MAXIMUM_PAGE_WEIGHT + 1)
-    ).all()
-    changes = limit_page_weight(candidates)
+    changes, has_more = select_page_changes(session, owner_id, cursor)
     state = get_database_state(session)
     return ChangePage(
         epoch=state.epoch,
         backup_taken_at=state.backup_taken_at,
         server_time=server_time,
         cursor=changes[-1].revision if changes else cursor,
-        has_more=len(changes) < len(candidates),
+        has_more=has_more,
         records=load_changed_records(session, changes),
         tombstones=[
             Tombstone(resource=change.resource, id=change.record_id, patient_id=change.patient_id)
