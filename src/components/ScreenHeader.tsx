@@ -63,7 +63,7 @@ export function GreetingHeader({ title, actions }: Props) {
         <AppText variant="small" color="secondaryText" numberOfLines={1}>
           {t(`common.greeting.${period}`)}
         </AppText>
-        <AppText variant="heading" role="heading" numberOfLines={1}>
+        <AppText variant="heading" role="heading" numberOfLines={2}>
           {title}
         </AppText>
       </View>

@@ -8,6 +8,7 @@ import { SearchSheet } from '../../components/SearchSheet';
 import TIME_ZONES from '../../constants/timeZones.json';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useFormatter } from '../../context/FormatterContext';
+import { getCityName } from '../../helpers/timeZoneNames';
 import { CURRENCY_NAMES } from '../../i18n/currencyNames';
 
 interface Choice {
@@ -20,10 +21,6 @@ interface Choice {
 
 function buildChoice(id: string, title: string, caption: string): Choice {
   return { id, name: `${title} ${caption}`, title, caption };
-}
-
-export function getCityName(timeZone: string): string {
-  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
 }
 
 interface FieldProps {

@@ -10,12 +10,12 @@ import { usePendingRecordingCount } from '../../context/ConsultationContext';
 import { useFormatter } from '../../context/FormatterContext';
 import { useWorkspace } from '../../context/SessionContext';
 import { joinCaption } from '../../helpers/text';
+import { getCityName } from '../../helpers/timeZoneNames';
 import { useQueue } from '../../hooks/useQueue';
 import { useProfile } from '../../hooks/useRecords';
 import type { ScreenProps, SettingsSection } from '../../types/navigation';
 import { AccountSecurityRows } from '../account/AccountSecurityRows';
 import { SignOutButton } from '../account/SignOutButton';
-import { getCityName } from './RegionFields';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 /** Names and values of a record's fields in the user's words, taken from each feature's texts. */
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../context/FormatterContext';
-import { getCityName } from '../settings/RegionFields';
+import { getCityName } from '../../helpers/timeZoneNames';
 import type { FieldValues, WritableResource } from '../../types/records';
 
 const TEXT_NAMESPACES: Record<WritableResource, string> = {
