@@ -4,12 +4,21 @@ import { compareText } from '../../src/helpers/text';
 import { PATIENT_RESOURCES } from '../../src/sync/collections';
 import type { SyncedRecord } from '../../src/types/records';
 import { createPractice } from './practice';
-import { discardFailedMutations, EditLog, listTextMarkers, makeRandomEdit, pickItem, type Random } from './simulatedUser';
+import {
+  discardFailedMutations,
+  EditLog,
+  listTextMarkers,
+  makeRandomEdit,
+  pickItem,
+  type Random,
+} from './simulatedUser';
 import type { NetworkFault, TestPhone } from './testPhone';
 
 const FAULT_PROBABILITY = 0.12;
 const FAULTS: NetworkFault[] = ['dropRequest', 'dropResponse', 'rejectToken'];
 const MAXIMUM_SETTLE_ROUNDS = 100;
+/** Short enough that most edits are checked before a user deletes their patient. */
+const CHECK_INTERVAL = 250;
 
 export interface SimulationOptions {
   apiUrl: string;
@@ -48,7 +57,11 @@ async function readAllRecords(phone: TestPhone): Promise<SyncedRecord[]> {
 }
 
 async function drainQueues(phones: TestPhone[], log: EditLog): Promise<void> {
-  for (let round = 0; round < MAXIMUM_SETTLE_ROUNDS && phones.some(phone => phone.queue.length > 0); round += 1) {
+  for (
+    let round = 0;
+    round < MAXIMUM_SETTLE_ROUNDS && phones.some(phone => phone.queue.length > 0);
+    round += 1
+  ) {
     for (const phone of phones) {
       await phone.synchronize();
       await discardFailedMutations(phone, log);
@@ -57,35 +70,70 @@ async function drainQueues(phones: TestPhone[], log: EditLog): Promise<void> {
   await Promise.all(phones.map(phone => phone.synchronize()));
 }
 
-function checkEdits(serverRecords: SyncedRecord[], log: EditLog): SimulationResult {
+/** Adds to `result` the outcome of the edits that were saved since the last check. */
+function checkEdits(serverRecords: SyncedRecord[], log: EditLog, result: SimulationResult): void {
   const occurrenceCounts = new Map<string, number>();
   for (const marker of serverRecords.flatMap(record => [record.id, ...listTextMarkers(record)])) {
     occurrenceCounts.set(marker, (occurrenceCounts.get(marker) ?? 0) + 1);
   }
-  const result = { savedCount: log.savedEdits.length, appliedCount: 0, failedCount: 0, deletedCount: 0 };
-  const violations: string[] = [];
-  for (const { marker, resource, patientId = '' } of log.savedEdits) {
+  for (const { marker, resource, patientId = '' } of log.savedEdits.slice(result.savedCount)) {
     const occurrenceCount = occurrenceCounts.get(marker) ?? 0;
     const hasFailed = log.failedMarkers.has(marker);
     const isDeleted = log.deletedIds.has(marker) || log.deletedIds.has(patientId);
     if (occurrenceCount !== (isDeleted || hasFailed ? 0 : 1)) {
-      violations.push(`${resource} ${marker}: ${occurrenceCount} on the server, failed=${hasFailed}, deleted=${isDeleted}`);
+      result.violations.push(
+        `${resource} ${marker}: ${occurrenceCount} on the server, failed=${hasFailed}, deleted=${isDeleted}`,
+      );
     }
     result[hasFailed ? 'failedCount' : isDeleted ? 'deletedCount' : 'appliedCount'] += 1;
   }
-  return { ...result, violations };
+  result.savedCount = log.savedEdits.length;
 }
 
-export async function runSimulation({ apiUrl, seed, operationCount, disturbServer }: SimulationOptions): Promise<SimulationResult> {
+async function checkConvergence(
+  phones: TestPhone[],
+  serverRecords: SyncedRecord[],
+  result: SimulationResult,
+): Promise<void> {
+  for (const [index, phone] of phones.entries()) {
+    if (phone.queue.length > 0 || !isEqual(await readAllRecords(phone), serverRecords)) {
+      result.violations.push(
+        `Phone ${index} differs from a fresh download; ${phone.queue.length} mutations are queued`,
+      );
+    }
+  }
+}
+
+export async function runSimulation(options: SimulationOptions): Promise<SimulationResult> {
+  const { apiUrl, seed, operationCount, disturbServer } = options;
   const random = createRandom(seed);
   const log = new EditLog();
+  const result: SimulationResult = {
+    savedCount: 0,
+    appliedCount: 0,
+    failedCount: 0,
+    deletedCount: 0,
+    violations: [],
+  };
   const { first, second, addPhone } = await createPractice(apiUrl);
   const phones = [first, second, await addPhone()];
+  let isSettling = false;
   phones.forEach((phone, index) => {
     // Each phone has its own sequence, so that the order of concurrent requests changes no choice.
     const faultRandom = createRandom(seed + index + 1);
-    phone.chooseFault = () => (faultRandom() < FAULT_PROBABILITY ? pickItem(faultRandom, FAULTS) : undefined);
+    phone.chooseFault = () =>
+      !isSettling && faultRandom() < FAULT_PROBABILITY ? pickItem(faultRandom, FAULTS) : undefined;
   });
+
+  async function settleAndCheck(): Promise<void> {
+    isSettling = true;
+    phones.forEach(phone => phone.adapters.device.setOnline(true));
+    await drainQueues(phones, log);
+    const serverRecords = await readAllRecords(await addPhone());
+    checkEdits(serverRecords, log, result);
+    await checkConvergence(phones, serverRecords, result);
+    isSettling = false;
+  }
 
   for (let index = 0; index < operationCount; index += 1) {
     const phone = pickItem(random, phones) ?? first;
@@ -100,19 +148,8 @@ export async function runSimulation({ apiUrl, seed, operationCount, disturbServe
     }
     const syncingPhones = phones.filter(() => random() < 0.2);
     await Promise.all([...syncingPhones.map(other => other.synchronize()), disturbServer?.(index)]);
-  }
-
-  for (const phone of phones) {
-    phone.chooseFault = () => undefined;
-    phone.adapters.device.setOnline(true);
-  }
-  await drainQueues(phones, log);
-
-  const serverRecords = await readAllRecords(await addPhone());
-  const result = checkEdits(serverRecords, log);
-  for (const [index, phone] of phones.entries()) {
-    if (phone.queue.length > 0 || !isEqual(await readAllRecords(phone), serverRecords)) {
-      result.violations.push(`Phone ${index} differs from a fresh download; ${phone.queue.length} mutations are queued`);
+    if ((index + 1) % CHECK_INTERVAL === 0 || index + 1 === operationCount) {
+      await settleAndCheck();
     }
   }
   return result;

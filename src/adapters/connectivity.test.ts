@@ -1,11 +1,16 @@
 import NetInfo from '@react-native-community/netinfo';
 import { createNativeConnectivity } from './connectivity';
 
-jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), addEventListener: jest.fn() }));
+jest.mock('@react-native-community/netinfo', () => ({
+  configure: jest.fn(),
+  addEventListener: jest.fn(),
+}));
 
 test("reachability is checked against the server's health endpoint", () => {
   createNativeConnectivity('https://example.com');
-  expect(NetInfo.configure).toHaveBeenCalledWith(expect.objectContaining({ reachabilityUrl: 'https://example.com/health' }));
+  expect(NetInfo.configure).toHaveBeenCalledWith(
+    expect.objectContaining({ reachabilityUrl: 'https://example.com/health' }),
+  );
 });
 
 test.each([
