@@ -12,29 +12,31 @@ import { colors, spacing } from '../../constants/theme';
 import { useAccountSession } from '../../context/SessionContext';
 import type { ScreenProps } from '../../types/navigation';
 
+/** The name is a logo, so it keeps its size when the system text grows. */
+const WORDMARK_SIZE = { fontSize: 44, lineHeight: 56 };
+
+/** On a short poster the sprigs shrink toward the corner, away from the name. */
 function Poster() {
+  const layer = { width: '100%', height: '100%', viewBox: '0 0 390 520', style: styles.artwork };
   return (
-    <Svg
-      width="100%"
-      height="100%"
-      viewBox="0 0 390 520"
-      preserveAspectRatio="xMidYMax slice"
-      style={styles.artwork}
-      aria-hidden
-    >
-      <Path
-        d={SPRIG_PATH}
-        fill={colors.brand}
-        transform="translate(298 450) rotate(14) scale(3.5)"
-      />
-      <Path
-        d={SPRIG_PATH}
-        fill={colors.primaryOutline}
-        transform="translate(218 466) rotate(-16) scale(2.25)"
-      />
-      <Path d="M0 500L390 420V521H0Z" fill={colors.primaryOutline} />
-      <Path d="M0 520L390 440V522H0Z" fill={colors.page} />
-    </Svg>
+    <>
+      <Svg {...layer} preserveAspectRatio="xMaxYMax meet" aria-hidden>
+        <Path
+          d={SPRIG_PATH}
+          fill={colors.brand}
+          transform="translate(298 450) rotate(14) scale(3.5)"
+        />
+        <Path
+          d={SPRIG_PATH}
+          fill={colors.primaryOutline}
+          transform="translate(218 466) rotate(-16) scale(2.25)"
+        />
+      </Svg>
+      <Svg {...layer} preserveAspectRatio="none" aria-hidden>
+        <Path d="M0 500L390 420V521H0Z" fill={colors.primaryOutline} />
+        <Path d="M0 520L390 440V522H0Z" fill={colors.page} />
+      </Svg>
+    </>
   );
 }
 
@@ -51,10 +53,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       <View style={styles.poster}>
         <Poster />
         <AppText
-          variant="display"
+          variant="largeTitle"
+          allowFontScaling={false}
           color="onPrimary"
           role="heading"
-          style={[styles.name, { marginTop: insets.top + spacing.xl }]}
+          style={[styles.name, WORDMARK_SIZE, { marginTop: insets.top + spacing.xl }]}
         >
           {t('common.appName')}
         </AppText>
