@@ -1,4 +1,4 @@
-import type { Sharing } from '../../src/adapters/sharing';
+import type { Sharing, TextFile } from '../../src/adapters/sharing';
 import { device, type SharedItem } from '../preview/device';
 
 function downloadFile(fileName: string, mimeType: string, content: string): void {
@@ -13,13 +13,20 @@ function recordItem(item: SharedItem): void {
   console.info('Shared', item);
 }
 
+async function shareFile({ fileName, mimeType, content }: TextFile): Promise<void> {
+  recordItem({ kind: 'file', fileName, content });
+  downloadFile(fileName, mimeType, content);
+}
+
 /** Logs what the phone would share, and downloads files. A PDF downloads as its HTML. */
 export function createPreviewSharing(): Sharing {
   return {
     shareText: async content => recordItem({ kind: 'text', content }),
-    async shareFile({ fileName, mimeType, content }) {
-      recordItem({ kind: 'file', fileName, content });
-      downloadFile(fileName, mimeType, content);
+    shareFile,
+    async shareStreamedFile({ writeContent, ...file }) {
+      const parts: string[] = [];
+      await writeContent(async text => void parts.push(text));
+      await shareFile({ ...file, content: parts.join('') });
     },
     async sharePdf(fileStem, { markup }) {
       recordItem({ kind: 'pdf', fileName: `${fileStem}.pdf`, content: markup });

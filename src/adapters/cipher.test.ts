@@ -1,11 +1,7 @@
 import { pbkdf2Sync } from 'node:crypto';
 import { createNativeCipher } from './cipher';
 
-// The library implements Node's crypto API.
-jest.mock('react-native-quick-crypto', () => ({
-  ...require('node:crypto'),
-  Buffer: require('node:buffer').Buffer,
-}));
+jest.mock('react-native-quick-crypto', () => require('../../tests/fakes/quickCrypto'));
 
 const cipher = createNativeCipher();
 const key = cipher.generateKey();

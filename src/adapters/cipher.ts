@@ -5,6 +5,7 @@ import {
   pbkdf2,
   randomBytes,
 } from 'react-native-quick-crypto';
+import { decodeUtf8 } from './textEncoding';
 
 /** AES-256-GCM. A key is base64; a ciphertext is the base64 of nonce, data and tag. */
 export interface Cipher {
@@ -28,7 +29,7 @@ export function createNativeCipher(): Cipher {
     async encryptText(key, plaintext) {
       const nonce = randomBytes(NONCE_BYTES);
       const cipher = createCipheriv(ALGORITHM, Buffer.from(key, 'base64'), nonce);
-      const data = [cipher.update(Buffer.from(plaintext, 'utf8')), cipher.final()];
+      const data = [cipher.update(plaintext, 'utf8'), cipher.final()];
       return Buffer.concat([nonce, ...data, cipher.getAuthTag()]).toString('base64');
     },
     async decryptText(key, ciphertext) {
@@ -38,7 +39,7 @@ export function createNativeCipher(): Cipher {
       const decipher = createDecipheriv(ALGORITHM, Buffer.from(key, 'base64'), nonce);
       decipher.setAuthTag(copyRange(-TAG_BYTES));
       const data = [decipher.update(copyRange(NONCE_BYTES, -TAG_BYTES)), decipher.final()];
-      return Buffer.concat(data).toString('utf8');
+      return decodeUtf8(Buffer.concat(data));
     },
     hashPassword: (password, salt) =>
       new Promise((resolve, reject) => {

@@ -1,4 +1,5 @@
 import {
+  appendFile,
   CachesDirectoryPath,
   exists,
   mkdir,
@@ -7,11 +8,11 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import Clipboard from '@react-native-clipboard/clipboard';
-import { Linking, Platform } from 'react-native';
-import { generatePDF } from 'react-native-html-to-pdf';
+import { Linking } from 'react-native';
 import Share from 'react-native-share';
-import { fonts } from '../constants/theme';
 import type { Html } from '../helpers/html';
+import { renderPdf } from './pdfRenderer';
+import { encodeTextAsBase64 } from './textEncoding';
 
 export interface TextFile {
   fileName: string;
@@ -19,10 +20,18 @@ export interface TextFile {
   content: string;
 }
 
+export type AppendText = (text: string) => Promise<void>;
+
+export interface StreamedFile extends Omit<TextFile, 'content'> {
+  writeContent(appendText: AppendText): Promise<void>;
+}
+
 /** Hands content to other apps. Closing the share sheet is not an error. */
 export interface Sharing {
   shareText(text: string): Promise<void>;
   shareFile(file: TextFile): Promise<void>;
+  /** For a file too large to hold in memory. Nothing is shared if `writeContent` rejects. */
+  shareStreamedFile(file: StreamedFile): Promise<void>;
   /** Renders `document` to an A4 PDF on the phone and shares it as `<fileStem>.pdf`. */
   sharePdf(fileStem: string, document: Html): Promise<void>;
   /** Deletes the files that earlier shares left for the receiving app to read. */
@@ -34,16 +43,6 @@ export interface Sharing {
 }
 
 const SHARE_DIRECTORY = `${CachesDirectoryPath}/shared`;
-const A4_POINTS = { width: 595, height: 842 };
-const PAGE_MARGIN_POINTS = 45;
-
-/** Android's web view finds the app's fonts only by URL; iOS resolves them by name. */
-function addFontFaces(markup: string): string {
-  const rules = Object.values(fonts).map(
-    font => `@font-face{font-family:'${font}';src:url('file:///android_asset/fonts/${font}.ttf')}`,
-  );
-  return Platform.OS === 'android' ? markup.replace('<style>', `<style>${rules.join('')}`) : markup;
-}
 
 async function removeSharedFiles(): Promise<void> {
   if (await exists(SHARE_DIRECTORY)) {
@@ -63,25 +62,25 @@ async function shareNewFile(
   await Share.open({ url: `file://${path}`, type: mimeType, failOnCancel: false });
 }
 
+function shareStreamedFile({ fileName, mimeType, writeContent }: StreamedFile): Promise<void> {
+  return shareNewFile(fileName, mimeType, async path => {
+    await writeFile(path, '');
+    await writeContent(text => appendFile(path, encodeTextAsBase64(text), 'base64'));
+  });
+}
+
 export function createNativeSharing(): Sharing {
   return {
     async shareText(text) {
       await Share.open({ message: text, failOnCancel: false });
     },
-    shareFile: ({ fileName, mimeType, content }) =>
-      shareNewFile(fileName, mimeType, path => writeFile(path, content, 'utf8')),
+    shareFile: ({ content, ...file }) =>
+      shareStreamedFile({ ...file, writeContent: appendText => appendText(content) }),
+    shareStreamedFile,
     sharePdf: (fileStem, document) =>
-      shareNewFile(`${fileStem}.pdf`, 'application/pdf', async path => {
-        const { filePath } = await generatePDF({
-          html: addFontFaces(document.markup),
-          baseURL: Platform.OS === 'android' ? 'file:///android_asset/' : undefined,
-          ...A4_POINTS,
-          padding: PAGE_MARGIN_POINTS,
-          bgColor: '#ffffff',
-          shouldPrintBackgrounds: true,
-        });
-        await moveFile(filePath, path);
-      }),
+      shareNewFile(`${fileStem}.pdf`, 'application/pdf', async path =>
+        moveFile(await renderPdf(document), path),
+      ),
     removeSharedFiles,
     copyText: text => Clipboard.setString(text),
     openUrl: url => Linking.openURL(url),

@@ -112,6 +112,11 @@ export function createFakeAdapters(serverUrl = 'http://server.invalid') {
     sharing: {
       shareText: recordItem,
       shareFile: recordItem,
+      async shareStreamedFile({ writeContent, ...file }) {
+        const parts: string[] = [];
+        await writeContent(async text => void parts.push(text));
+        await recordItem({ ...file, content: parts.join('') });
+      },
       sharePdf: (fileStem, document) => recordItem({ fileStem, markup: document.markup }),
       removeSharedFiles: async () => undefined,
       copyText: text => void recordItem(text),
