@@ -1,8 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { createNativeConnectivity } from './connectivity';
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
+  refresh: jest.fn(),
   addEventListener: jest.fn(),
 }));
 
@@ -22,4 +24,10 @@ test.each([
   const connectivity = createNativeConnectivity('https://example.com');
   jest.mocked(NetInfo.addEventListener).mock.lastCall[0](state);
   expect(connectivity.isOnline()).toBe(expected);
+});
+
+test('iOS reads the network state again on return to the foreground', () => {
+  createNativeConnectivity('https://example.com');
+  jest.mocked(AppState.addEventListener).mock.lastCall[1]('active');
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState, Platform } from 'react-native';
 
 export interface Connectivity {
   isOnline(): boolean;
@@ -25,6 +26,10 @@ export function createNativeConnectivity(serverUrl: string): Connectivity {
       listeners.forEach(listener => listener());
     }
   });
+  if (Platform.OS === 'ios') {
+    // iOS reports no network change that happened while the app was in the background.
+    AppState.addEventListener('change', state => state === 'active' && void NetInfo.refresh());
+  }
 
   return {
     isOnline: () => isOnline,
