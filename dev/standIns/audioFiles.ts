@@ -30,7 +30,7 @@ export function createPreviewAudioFiles(): AudioFiles {
       localStorage.setItem(getKey(...pathIds, newFileName), value);
       localStorage.removeItem(key);
     },
-    // As on Android, a file is decodable up to its last write.
+    // As on a phone, a file is decodable up to its last write.
     measureUnfinalizedFile: async (pathIds, fileName) => readDuration(pathIds, fileName),
     getUploadPart: (pathIds, fileName) =>
       synthesizeWavFile(fileName, readDuration(pathIds, fileName)),

@@ -49,7 +49,7 @@ function createRecorder(platform: 'android' | 'ios') {
 async function startSegment(platform: 'android' | 'ios') {
   const recorder = createRecorder(platform);
   const listener = { onProgress: jest.fn(), onInterruption: jest.fn() };
-  await recorder.startSegment('/audio/1.open.m4a', listener);
+  await recorder.startSegment('/audio/1.open.aac', listener);
   const emitProgress = (currentPosition: number, currentMetering: number) =>
     sound.addRecordBackListener.mock.calls[0]?.[0]({ currentPosition, currentMetering });
   return { recorder, listener, emitProgress };
@@ -69,10 +69,14 @@ test('segments are 16 kHz mono at 32 kbit/s, with metering', async () => {
   await startSegment('ios');
   const settings = { AudioChannels: 1, AudioSamplingRate: 16_000, AudioEncodingBitRate: 32_000 };
   expect(sound.startRecorder).toHaveBeenCalledWith(
-    '/audio/1.open.m4a',
+    '/audio/1.open.aac',
     expect.objectContaining(settings),
     true,
   );
+});
+
+test.each(['android', 'ios'] as const)('%s records ADTS files', platform => {
+  expect(createRecorder(platform).fileExtension).toBe('aac');
 });
 
 test.each([

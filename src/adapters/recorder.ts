@@ -42,6 +42,7 @@ const MINIMUM_LEVEL_DECIBELS = -55;
 const DIGITAL_SILENCE_DECIBELS = -160;
 const DIGITAL_SILENCE_TIMEOUT_MILLISECONDS = 10_000;
 
+/** AAC in ADTS frames, which unlike MP4 stay decodable when the process is killed. */
 const AUDIO_SETTINGS: AudioSet = {
   AudioChannels: 1,
   AudioSamplingRate: AUDIO_SAMPLES_PER_SECOND,
@@ -49,7 +50,6 @@ const AUDIO_SETTINGS: AudioSet = {
   AVFormatIDKeyIOS: 'aac',
   AudioSourceAndroid: AudioSourceAndroidType.MIC,
   AudioEncoderAndroid: AudioEncoderAndroidType.AAC,
-  // Unlike MP4, ADTS stays decodable when the process is killed.
   OutputFormatAndroid: OutputFormatAndroidType.AAC_ADTS,
 };
 
@@ -78,7 +78,8 @@ export function createNativeRecorder(): Recorder {
   notifee.onBackgroundEvent(async () => undefined);
 
   return {
-    fileExtension: isAndroid ? 'aac' : 'm4a',
+    // iOS chooses the container from the extension.
+    fileExtension: 'aac',
     hasPermission: async () => (await check(permission)) === RESULTS.GRANTED,
     async requestPermission() {
       const isGranted = (await request(permission)) === RESULTS.GRANTED;
