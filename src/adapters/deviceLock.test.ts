@@ -1,6 +1,8 @@
 import { NativeModules } from 'react-native';
 import type * as adapter from './deviceLock';
 
+jest.mock('./specs/NativeUptimeClock', () => ({ getUptimeMilliseconds: () => 5000 }));
+
 const bridge = { isSensorAvailable: jest.fn(), simplePrompt: jest.fn() };
 // The library reads its native module when it is imported.
 NativeModules.ReactNativeBiometrics = bridge;
@@ -41,4 +43,8 @@ test('a phone with no screen lock is unavailable', async () => {
     error: 'BIOMETRIC_ERROR_NONE_ENROLLED',
   });
   expect(await authenticateOwner()).toBe('unavailable');
+});
+
+test('uptime comes from the native clock', () => {
+  expect(createNativeDeviceLock().getUptimeMilliseconds()).toBe(5000);
 });

@@ -1,8 +1,5 @@
 import ReactNativeBiometrics from 'react-native-biometrics';
-import type { ClockReading } from '../domain/lockTimeout';
-
-// React Native provides this global, but its types do not declare it.
-declare const performance: { now(): number };
+import NativeUptimeClock from './specs/NativeUptimeClock';
 
 export interface PromptTexts {
   title: string;
@@ -16,7 +13,8 @@ export type PromptResult = 'success' | 'cancelled' | 'failed' | 'unavailable';
 export interface DeviceLock {
   /** Shows the system prompt for biometrics or the passcode. It never rejects. */
   authenticateOwner(texts: PromptTexts): Promise<PromptResult>;
-  readClocks(): ClockReading;
+  /** Counts while the phone sleeps, and does not change when the user sets the time. */
+  getUptimeMilliseconds(): number;
 }
 
 export function createNativeDeviceLock(): DeviceLock {
@@ -38,6 +36,6 @@ export function createNativeDeviceLock(): DeviceLock {
         return 'failed';
       }
     },
-    readClocks: () => ({ wallTime: Date.now(), monotonicTime: performance.now() }),
+    getUptimeMilliseconds: () => NativeUptimeClock.getUptimeMilliseconds(),
   };
 }

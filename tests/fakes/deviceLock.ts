@@ -10,10 +10,7 @@ export function createFakeDeviceLock() {
       deviceLock.promptCount += 1;
       return deviceLock.promptResult;
     },
-    readClocks: (): ReturnType<DeviceLock['readClocks']> => ({
-      wallTime: deviceLock.elapsedTime,
-      monotonicTime: deviceLock.elapsedTime,
-    }),
+    getUptimeMilliseconds: (): number => deviceLock.elapsedTime,
   };
   return deviceLock;
 }

@@ -1,6 +1,5 @@
 import { createFakeAdapters } from '../../../tests/fakes';
-import { LOCK_TIMEOUT_MILLISECONDS } from '../../domain/lockTimeout';
-import { LockController } from './lockController';
+import { LOCK_TIMEOUT_MILLISECONDS, LockController } from './lockController';
 
 const TEXTS = { title: 'Unlock', cancelLabel: 'Cancel', passcodeLabel: 'Use passcode' };
 const flushPromises = () => new Promise(resolve => setImmediate(resolve));
@@ -31,6 +30,16 @@ test('the timeout counts from the first state that is not active', () => {
   deviceLock.elapsedTime += LOCK_TIMEOUT_MILLISECONDS;
   device.setLifecycleState('inactive');
   device.setLifecycleState('active');
+  expect(getState().isLocked).toBe(true);
+});
+
+test('setting the time back to when the app was left does not skip the lock', () => {
+  const { deviceLock, device, getState } = startController(false);
+  const readWallClock = jest.spyOn(Date, 'now').mockReturnValue(1_800_000_000_000);
+  device.setLifecycleState('background');
+  deviceLock.elapsedTime += LOCK_TIMEOUT_MILLISECONDS;
+  device.setLifecycleState('active');
+  readWallClock.mockRestore();
   expect(getState().isLocked).toBe(true);
 });
 

@@ -1,7 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PromptResult, PromptTexts } from '../../adapters/deviceLock';
 import type { Adapters } from '../../adapters/types';
-import { requiresLock, type ClockReading } from '../../domain/lockTimeout';
+import { MILLISECONDS_PER_MINUTE } from '../../helpers/calendar';
+
+export const LOCK_TIMEOUT_MILLISECONDS = 5 * MILLISECONDS_PER_MINUTE;
 
 export interface LockState {
   isLocked: boolean;
@@ -15,7 +17,8 @@ export interface LockState {
 /** Decides when the app locks, and shows the system prompt once each time it does. */
 export class LockController {
   readonly state: StoreApi<LockState>;
-  private backgroundStart: ClockReading | null = null;
+  /** The uptime at which the app stopped being active. */
+  private backgroundStart: number | null = null;
   private isPrompting = false;
 
   constructor(
@@ -53,18 +56,20 @@ export class LockController {
 
   unlock(): void {
     // The system prompt makes the app inactive; the time spent on it does not count.
-    this.backgroundStart &&= this.adapters.deviceLock.readClocks();
+    if (this.backgroundStart !== null) {
+      this.backgroundStart = this.adapters.deviceLock.getUptimeMilliseconds();
+    }
     this.state.setState({ isLocked: false, hasOpened: true, refusal: null });
   }
 
   private handleLifecycleChange(): void {
-    const now = this.adapters.deviceLock.readClocks();
+    const now = this.adapters.deviceLock.getUptimeMilliseconds();
     if (this.adapters.lifecycle.getState() !== 'active') {
       this.backgroundStart ??= now;
       this.state.setState({ isActive: false });
       return;
     }
-    const hasTimedOut = this.backgroundStart !== null && requiresLock(this.backgroundStart, now);
+    const hasTimedOut = now - (this.backgroundStart ?? now) >= LOCK_TIMEOUT_MILLISECONDS;
     this.backgroundStart = null;
     // One update, so that no frame shows the app between the cover and the lock screen.
     this.state.setState({ isActive: true, ...(hasTimedOut && { isLocked: true, refusal: null }) });
