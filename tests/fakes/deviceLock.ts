@@ -1,4 +1,4 @@
-import type { DeviceLock, PromptResult } from '../../src/adapters/deviceLock';
+import type { PromptResult } from '../../src/adapters/deviceLock';
 
 /** A test sets `promptResult` and `elapsedTime`, and reads `promptCount`. */
 export function createFakeDeviceLock() {
