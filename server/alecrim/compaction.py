@@ -6,8 +6,8 @@ once. Only VACUUM removes the second; it blocks writers, so one run serves many 
 """
 
 import sqlite3
-import threading
 from contextlib import closing
+from threading import Lock, Timer
 
 import structlog
 
@@ -19,11 +19,11 @@ logger = structlog.get_logger()
 
 
 class Compactor:
-    def __init__(self, database_path: str, write_lock: threading.Lock) -> None:
+    def __init__(self, database_path: str, write_lock: Lock) -> None:
         self._database_path = database_path
         self._write_lock = write_lock
         # Held from the scheduling of a compaction until it starts.
-        self._schedule_lock = threading.Lock()
+        self._schedule_lock = Lock()
 
     def erase_deleted_text(self) -> None:
         self._truncate_wal(after_vacuum=False)
@@ -31,7 +31,7 @@ class Compactor:
 
     def schedule_compaction(self) -> None:
         if self._schedule_lock.acquire(blocking=False):
-            timer = threading.Timer(COMPACTION_DELAY_SECONDS, self._run_compaction)
+            timer = Timer(COMPACTION_DELAY_SECONDS, self._run_compaction)
             timer.daemon = True
             timer.start()
 

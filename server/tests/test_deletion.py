@@ -5,6 +5,7 @@ import pytest
 import redis
 from sqlalchemy import select
 
+from alecrim import compaction
 from alecrim.backup import get_database_path, open_database
 from alecrim.columns import Base
 from alecrim.patients.models import PatientModel
@@ -149,7 +150,12 @@ class TestEitherDeletion:
 def timers(monkeypatch):
     """The scheduled compactions, which run only when the test calls their function."""
     started_timers = []
-    monkeypatch.setattr(threading.Timer, "start", lambda timer: started_timers.append(timer))
+
+    class RecordedTimer(threading.Timer):
+        def start(self):
+            started_timers.append(self)
+
+    monkeypatch.setattr(compaction, "Timer", RecordedTimer)
     return started_timers
 
 
