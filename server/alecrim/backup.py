@@ -28,7 +28,7 @@ DATABASE_MEMBER = "alecrim.db"
 MANIFEST_MEMBER = "manifest.json"
 AUDIO_MEMBER_DIRECTORY = "audio"
 LOCK_TIMEOUT_SECONDS = 60
-# zipfile reports a damaged header as any of these; a ValidationError is a ValueError.
+# zipfile reports a damaged header as one of these; a ValidationError is a ValueError.
 ARCHIVE_ERRORS = (zipfile.BadZipFile, zlib.error, EOFError, KeyError, ValueError, RuntimeError)
 
 

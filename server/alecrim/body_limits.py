@@ -33,6 +33,16 @@ def create_refusal(path: str, is_authenticated: bool, maximum_bytes: int) -> Api
     return UnauthorizedError(f"A body over {maximum_bytes} bytes requires a valid access token")
 
 
+def has_small_body(request: Request) -> bool:
+    """Whether the headers fix the size within every limit; the server enforces Content-Length."""
+    declared_size = request.headers.get("Content-Length", "0")
+    return (
+        "Transfer-Encoding" not in request.headers
+        and declared_size.isdecimal()
+        and int(declared_size) <= MAXIMUM_ANONYMOUS_BODY_BYTES
+    )
+
+
 async def read_body_messages(request: Request, maximum_bytes: int) -> deque[Message] | None:
     """Return None as soon as the declared or the received size exceeds maximum_bytes."""
     declared_size = request.headers.get("Content-Length", "")
@@ -53,7 +63,7 @@ class BodyLimitMiddleware:
         self.app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        if scope["type"] != "http":
+        if scope["type"] != "http" or has_small_body(Request(scope)):
             await self.app(scope, receive, send)
             return
         request = Request(scope, receive)

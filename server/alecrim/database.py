@@ -5,7 +5,7 @@ import threading
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 
-from sqlalchemy import Connection, create_engine, event
+from sqlalchemy import create_engine, event
 from sqlalchemy.orm import Session
 
 from alecrim.auth.models import User
@@ -17,18 +17,13 @@ BUSY_TIMEOUT_MILLISECONDS = 8000
 
 
 def configure_connection(connection: sqlite3.Connection, _connection_record: object) -> None:
-    # The driver must not begin transactions itself; begin_transaction chooses their mode.
+    # The driver must not begin transactions; begin_read and begin_write choose their mode.
     connection.isolation_level = None
     connection.execute(f"PRAGMA busy_timeout={BUSY_TIMEOUT_MILLISECONDS}")
     connection.execute("PRAGMA journal_mode=WAL")
     connection.execute("PRAGMA synchronous=FULL")
     connection.execute("PRAGMA foreign_keys=ON")
     connection.execute("PRAGMA secure_delete=ON")
-
-
-def begin_transaction(connection: Connection) -> None:
-    is_write = connection.get_execution_options().get("is_write", False)
-    connection.exec_driver_sql("BEGIN IMMEDIATE" if is_write else "BEGIN")
 
 
 def run_after_commit(session: Session, callback: Callable[[], None]) -> None:
@@ -63,8 +58,6 @@ class Database:
             settings.database_url, pool_size=20, max_overflow=-1, hide_parameters=True
         )
         event.listen(self.engine, "connect", configure_connection)
-        event.listen(self.engine, "begin", begin_transaction)
-        self._write_engine = self.engine.execution_options(is_write=True)
         self._settings = settings
         self._publish_change = publish_change
         # Threads queue on this lock instead of polling in SQLite's busy handler.
@@ -74,13 +67,15 @@ class Database:
     @contextmanager
     def begin_read(self) -> Iterator[Session]:
         with Session(self.engine) as session:
+            session.connection().exec_driver_sql("BEGIN")
             yield session
 
     @contextmanager
     def begin_write(self) -> Iterator[Session]:
-        session = WriteSession(self._write_engine, expire_on_commit=False)
+        session = WriteSession(self.engine, expire_on_commit=False)
         session.info.update(settings=self._settings, commit_callbacks=[], notified_user_ids=set())
         with self._write_lock, session, session.begin():
+            session.connection().exec_driver_sql("BEGIN IMMEDIATE")
             yield session
         for callback in session.info["commit_callbacks"]:
             callback()

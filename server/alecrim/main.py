@@ -38,18 +38,19 @@ def create_api() -> FastAPI:
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLogMiddleware)
     app.add_middleware(DefaultHeadersMiddleware)
+    # Routes are matched in this order, so the most frequent ones come first.
     for router in (
+        sync_router,
+        *map(create_record_router, WRITABLE_RESOURCES),
         health.router,
         auth_router,
         password_reset_router,
         account_router,
-        sync_router,
         foods_router,
         invites_router,
         activity_router,
         companion_router,
         consultations_router,
-        *map(create_record_router, WRITABLE_RESOURCES),
     ):
         app.include_router(router)
     return app

@@ -14,7 +14,7 @@ from alecrim.records.service import delete_record
 
 def get_signed_in_user(session: Session, principal: Principal) -> User:
     """Check the device session again: it can be revoked while a password is being hashed."""
-    check_device_session(session, principal)
+    check_device_session(session.connection(), principal)
     return session.get_one(User, principal.user_id)
 
 

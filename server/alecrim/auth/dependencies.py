@@ -2,12 +2,12 @@
 
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from alecrim.auth.tokens import Principal, check_device_session, decode_token
 from alecrim.errors import ForbiddenError, UnauthorizedError
-from alecrim.services import AppServices, Services
+from alecrim.services import Services
 
 BearerCredentials = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
@@ -15,32 +15,26 @@ BearerCredentials = Annotated[
 
 
 def authenticate_token(services: Services, access_token: str) -> Principal:
+    """Safe on the event loop: it reads one row by primary key, and WAL readers never wait."""
     principal = decode_token(services.settings, access_token, "access")
-    with services.database.begin_read() as session:
-        check_device_session(session, principal)
+    with services.database.engine.connect() as connection:
+        check_device_session(connection, principal)
     return principal
 
 
-def authenticate_request(services: AppServices, credentials: BearerCredentials) -> Principal:
-    if credentials is None:
-        raise UnauthorizedError("The Authorization header has no bearer token")
-    return authenticate_token(services, credentials.credentials)
+class Authenticator:
+    def __init__(self, *roles: str) -> None:
+        self._roles = roles
+
+    async def __call__(self, request: Request, credentials: BearerCredentials) -> Principal:
+        if credentials is None:
+            raise UnauthorizedError("The Authorization header has no bearer token")
+        principal = authenticate_token(request.app.state.services, credentials.credentials)
+        if principal.role not in self._roles:
+            raise ForbiddenError(f"The route requires role {' or '.join(self._roles)}")
+        return principal
 
 
-SignedInUser = Annotated[Principal, Depends(authenticate_request)]
-
-
-async def require_nutritionist(principal: SignedInUser) -> Principal:
-    if principal.role != "nutritionist":
-        raise ForbiddenError("The route requires role nutritionist")
-    return principal
-
-
-async def require_patient(principal: SignedInUser) -> Principal:
-    if principal.role != "patient":
-        raise ForbiddenError("The route requires role patient")
-    return principal
-
-
-Nutritionist = Annotated[Principal, Depends(require_nutritionist)]
-PatientUser = Annotated[Principal, Depends(require_patient)]
+Nutritionist = Annotated[Principal, Depends(Authenticator("nutritionist"))]
+PatientUser = Annotated[Principal, Depends(Authenticator("patient"))]
+SignedInUser = Annotated[Principal, Depends(Authenticator("nutritionist", "patient"))]

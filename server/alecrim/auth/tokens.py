@@ -8,7 +8,7 @@ from typing import Literal
 from uuid import uuid4
 
 import jwt
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import Connection, bindparam, delete, exists, select
 from sqlalchemy.orm import Session
 
 from alecrim.auth.models import DeletedUser, DeviceSession, User
@@ -62,13 +62,13 @@ def decode_token(settings: Settings, token: str, kind: TokenKind) -> Principal:
     return Principal(claims["sub"], claims["role"], claims["sid"])
 
 
-def check_device_session(session: Session, principal: Principal) -> str:
+def check_device_session(connection: Connection, principal: Principal) -> str:
     """Return the refresh token hash of a live device session, or raise UnauthorizedError."""
     parameters = {"id": principal.device_session_id, "now": get_current_time()}
-    refresh_token_hash = session.connection().scalar(SELECT_REFRESH_TOKEN_HASH, parameters)
+    refresh_token_hash = connection.scalar(SELECT_REFRESH_TOKEN_HASH, parameters)
     if refresh_token_hash is not None:
         return refresh_token_hash
-    if session.get(DeletedUser, principal.user_id) is not None:
+    if connection.scalar(select(exists().where(DeletedUser.id == principal.user_id))):
         raise UnauthorizedError("The account was deleted", code="account_deleted")
     raise UnauthorizedError("The device session was revoked or has expired")
 
@@ -95,7 +95,8 @@ def refresh_device_session(session: Session, settings: Settings, refresh_token: 
     the phone with a token that the server no longer knows.
     """
     principal = decode_token(settings, refresh_token, "refresh")
-    if not hmac.compare_digest(check_device_session(session, principal), hash_token(refresh_token)):
+    stored_hash = check_device_session(session.connection(), principal)
+    if not hmac.compare_digest(stored_hash, hash_token(refresh_token)):
         raise UnauthorizedError("The refresh token does not match its device session")
     device_session = session.get_one(DeviceSession, principal.device_session_id)
     device_session.expires_at = get_current_time() + SESSION_IDLE_LIFETIME

@@ -1,8 +1,9 @@
 """Ownership, merge, revision and tombstone mechanics of every synced record."""
 
 from datetime import datetime
+from functools import cache
 
-from sqlalchemy import select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.orm import Session
 
 from alecrim.columns import get_current_time
@@ -24,6 +25,12 @@ def set_saved_at(session: Session, saved_at: datetime | None) -> None:
 def get_saved_at(session: Session) -> datetime | None:
     saved_at: datetime | None = session.info.get("saved_at")
     return saved_at
+
+
+@cache
+def build_id_query(model: type[ModelT]) -> Select[ModelT]:
+    """Every write runs this query. Session.get would build and hash its own on each call."""
+    return select(model).where(model.id == bindparam("id"))
 
 
 def get_owned_record(
@@ -120,7 +127,7 @@ def put_record(
     base_values: ApiModel | None = None,
 ) -> ModelT:
     """Create the record, or merge into it the fields of values that differ from base_values."""
-    record = session.get(resource.model, record_id)
+    record: ModelT | None = session.scalar(build_id_query(resource.model), {"id": record_id})
     if record is None:
         return create_record(session, resource, owner_id, record_id, values)
     if record.owner_id != owner_id:

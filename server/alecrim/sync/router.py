@@ -3,7 +3,6 @@ from contextlib import suppress
 from typing import Annotated
 
 from fastapi import APIRouter, Query, Response, WebSocket, WebSocketDisconnect, status
-from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
 from redis import RedisError
 
@@ -54,7 +53,7 @@ async def stream_changes(websocket: WebSocket, services: AppServices) -> None:
         if message["type"] == "websocket.disconnect":
             return
         authentication = LiveAuthentication.model_validate_json(message.get("text") or "")
-        user = await run_in_threadpool(authenticate_token, services, authentication.access_token)
+        user = authenticate_token(services, authentication.access_token)
     except (TimeoutError, ValidationError, UnauthorizedError):
         await websocket.close(status.WS_1008_POLICY_VIOLATION)
         return
