@@ -32,3 +32,15 @@ test.each([
 ])('%s is shown as %s', (date, expected) => {
   expect(buildFormatter('en').formatDay(date)).toBe(expected);
 });
+
+test('a Portuguese weekday is capitalised as a label', () => {
+  expect(buildFormatter('pt-BR').formatDay('2027-01-14')).toBe('Qui, 14 jan');
+});
+
+test('a Portuguese weekday is in lower case for a sentence', () => {
+  expect(buildFormatter('pt-BR').formatDate('2027-01-14', 'weekday')).toBe('qui, 14 jan');
+});
+
+test('Saturday keeps its Portuguese accent', () => {
+  expect(buildFormatter('pt-BR').formatDate('2027-01-16', 'weekdayOnly')).toBe('Sáb');
+});

@@ -6,6 +6,7 @@ import type { Language } from '../i18n/languages';
 import type { CalendarDate, Instant } from '../types/records';
 import { countDaysBetween, toLocalDate, toWallClock } from './calendar';
 import { roundHalfUp } from './decimal';
+import { capitalize } from './text';
 
 const DATE_LOCALES = { en: enGB, 'pt-BR': ptBR };
 const DATE_PATTERNS = {
@@ -30,6 +31,8 @@ const DATE_PATTERNS = {
     monthYear: "MMMM 'de' yyyy",
   },
 };
+/** These stand alone as labels. The other styles can be part of a sentence. */
+const CAPITALIZED_STYLES = ['weekdayOnly', 'month', 'monthShort', 'monthYear'];
 const RELATIVE_DAY_KEYS = ['common.yesterday', 'common.today', 'common.tomorrow'] as const;
 
 type DateStyle = keyof typeof DATE_PATTERNS.en;
@@ -66,8 +69,10 @@ export function createFormatter({ language, timeZone, currency, today, t }: Form
     const needsYear =
       ['short', 'weekday'].includes(style) && date.slice(0, 4) !== today.slice(0, 4);
     const pattern = DATE_PATTERNS[language][style] + (needsYear ? ' yyyy' : '');
-    const text = format(toLocalDate(date), pattern, { locale: DATE_LOCALES[language] });
-    return text.charAt(0).toUpperCase() + text.slice(1);
+    const text = format(toLocalDate(date), pattern, { locale: DATE_LOCALES[language] })
+      // date-fns abbreviates sábado without its accent.
+      .replace(/^sab\b/, 'sáb');
+    return CAPITALIZED_STYLES.includes(style) ? capitalize(text) : text;
   }
 
   function formatMoney(amount: number): string {
@@ -77,7 +82,7 @@ export function createFormatter({ language, timeZone, currency, today, t }: Form
   /** `Today`, `Tomorrow`, `Yesterday` or `Mon, 11 Jan`. */
   function formatDay(date: CalendarDate): string {
     const key = RELATIVE_DAY_KEYS[countDaysBetween(today, date) + 1];
-    return key ? t(key) : formatDate(date, 'weekday');
+    return key ? t(key) : capitalize(formatDate(date, 'weekday'));
   }
 
   return {
