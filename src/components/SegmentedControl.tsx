@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, TOUCH_TARGET } from '../constants/theme';
 import { AppText } from './AppText';
@@ -26,9 +27,21 @@ export function SegmentedControl<Value extends string>({
   label,
 }: Props<Value>) {
   const isRadio = kind === 'radio';
+  const scrollView = useRef<ScrollView>(null);
+  const segmentOffsets = useRef(new Map<string, number>());
+
+  function scrollToSelection(animated: boolean) {
+    // The end of the previous segment stays visible, to show that the track scrolls.
+    const x = (segmentOffsets.current.get(value) ?? 0) - TOUCH_TARGET;
+    scrollView.current?.scrollTo({ x: Math.max(0, x), animated });
+  }
+  const scrollAfterChange = useEffectEvent(() => scrollToSelection(true));
+  useEffect(() => scrollAfterChange(), [value]);
+
   return (
     <View style={styles.track}>
       <ScrollView
+        ref={scrollView}
         horizontal
         role={isRadio ? 'radiogroup' : 'tablist'}
         aria-label={label}
@@ -44,6 +57,12 @@ export function SegmentedControl<Value extends string>({
               role={isRadio ? 'radio' : 'tab'}
               {...(isRadio ? { 'aria-checked': isSelected } : { 'aria-selected': isSelected })}
               onPress={() => onChange(option.value)}
+              onLayout={event => {
+                segmentOffsets.current.set(option.value, event.nativeEvent.layout.x);
+                if (isSelected) {
+                  scrollToSelection(false);
+                }
+              }}
               style={styles.segment}
             >
               <View style={[styles.pill, isSelected && styles.selected]}>
