@@ -16,6 +16,7 @@ export interface Confirmation {
 
 export interface Feedback {
   showToast(message: string, options?: ToastOptions): void;
+  dismissToast(): void;
   /** Opens a dialog and resolves to whether the user confirmed. */
   askConfirmation(confirmation: Confirmation): Promise<boolean>;
 }

@@ -32,9 +32,10 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
     () => ({
       showToast: (message, options) =>
         setToast(previous => ({ ...options, message, sequence: (previous?.sequence ?? 0) + 1 })),
+      dismissToast,
       askConfirmation: request => new Promise(resolve => setConfirmation({ ...request, resolve })),
     }),
-    [],
+    [dismissToast],
   );
 
   function handleAnswer(isConfirmed: boolean) {

@@ -1,6 +1,7 @@
 import type { FormikValues } from 'formik';
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFeedback } from '../../context/FeedbackContext';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { FormController } from '../../hooks/useForm';
 import { AppText } from '../AppText';
@@ -37,6 +38,9 @@ export function FormScreen<Values extends FormikValues>(props: Props<Values>) {
   } = props;
   const { t } = useTranslation();
   useDiscardGuard(guardsEdits && form.formik.dirty, form.isLeaving);
+  // The previous screen's toast would cover the last fields and take their taps.
+  const { dismissToast } = useFeedback();
+  useLayoutEffect(() => dismissToast(), [dismissToast]);
   const wasRefused = form.formik.submitCount > 0 && !form.formik.isValid;
   const footer = (
     <>
