@@ -67,9 +67,7 @@ export function defineScene(sceneName: string, script: (scene: Scene) => Promise
 
         async function capture(name: string) {
           await takeStillScreenshot(phone, `screenshots/${variantName}/${sceneName}-${name}.png`);
-          if (variantName === 'en-390') {
-            expect.soft(await listAccessibilityViolations(phone), name).toEqual([]);
-          }
+          expect.soft(await listAccessibilityViolations(phone), name).toEqual([]);
         }
         await script({ phone, t: phone.t, demo, account, capture });
         expect(warnings).toEqual([]);
