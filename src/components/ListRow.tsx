@@ -15,6 +15,8 @@ interface Props {
   /** A chip or a figure. It moves under the text when the text is large. */
   trailing?: ReactNode;
   hasChevron?: boolean;
+  /** Marks the current choice of a list of options. */
+  isSelected?: boolean;
   onPress?(): void;
   /** More lines under the caption. */
   children?: ReactNode;
@@ -27,6 +29,7 @@ export function ListRow({
   leading,
   trailing,
   hasChevron,
+  isSelected,
   onPress,
   children,
 }: Props) {
@@ -35,7 +38,11 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.text}>
-        <AppText variant="bodyStrong" color={titleColor} numberOfLines={isStacked ? 4 : 2}>
+        <AppText
+          variant="bodyStrong"
+          color={isSelected ? 'primary' : titleColor}
+          numberOfLines={isStacked ? 4 : 2}
+        >
           {title}
         </AppText>
         {caption ? (
@@ -47,6 +54,7 @@ export function ListRow({
         {isStacked && trailing ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
       </View>
       {!isStacked && trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {isSelected && <Icon name="check" />}
       {hasChevron && <Icon name="chevron-right" color={colors.secondaryText} />}
     </>
   );

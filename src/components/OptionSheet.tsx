@@ -1,5 +1,4 @@
 import { RowGroup } from './Card';
-import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import type { Option } from './SegmentedControl';
 import { Sheet } from './Sheet';
@@ -29,8 +28,7 @@ export function OptionSheet<Value extends string>({
               key={option.value}
               title={option.label}
               caption={option.caption}
-              titleColor={option.value === value ? 'primary' : 'text'}
-              trailing={option.value === value && <Icon name="check" />}
+              isSelected={option.value === value}
               onPress={() => closeSheet(() => onSelect(option.value))}
             />
           ))}

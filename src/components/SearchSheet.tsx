@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/theme';
@@ -12,6 +12,8 @@ interface Props<Item> {
   title: string;
   items: readonly Item[];
   renderRow(item: Item, closeSheet: CloseSheet): ReactElement;
+  /** Scrolls above the list. */
+  renderHeader?(query: string, closeSheet: CloseSheet): ReactNode;
   /** Shown when `items` is empty. */
   renderEmptyState?(closeSheet: CloseSheet): ReactElement;
   onClose(): void;
@@ -31,7 +33,7 @@ export function NoSearchResults() {
 
 /** One choice from a long list, searched by name. */
 export function SearchSheet<Item extends { id: string; name: string }>(props: Props<Item>) {
-  const { title, items, renderRow, renderEmptyState, onClose } = props;
+  const { title, items, renderRow, renderHeader, renderEmptyState, onClose } = props;
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   return (
@@ -46,6 +48,7 @@ export function SearchSheet<Item extends { id: string; name: string }>(props: Pr
             items={filterByName(items, query)}
             getKey={item => item.id}
             renderRow={item => renderRow(item, closeSheet)}
+            header={renderHeader?.(query, closeSheet)}
             emptyState={items.length === 0 ? renderEmptyState?.(closeSheet) : <NoSearchResults />}
           />
         </>

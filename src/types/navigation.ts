@@ -4,6 +4,10 @@ import type { CalendarDate, ClockTime } from './records';
 
 export type PatientTab = 'overview' | 'history' | 'evolution' | 'adherence' | 'payments';
 
+/** A screen that continues with a patient who was created for it. */
+export type PatientTaskRoute =
+  'AppointmentForm' | 'PaymentForm' | 'Consultation' | 'AssessmentForm';
+
 export type SettingsSection = 'profile' | 'consultations' | 'region' | 'pix';
 
 export type PracticeTabRoutes = {
@@ -28,7 +32,7 @@ export type Routes = {
 
   PracticeTabs: NavigatorScreenParams<PracticeTabRoutes> | undefined;
   PatientDetail: { patientId: string; tab?: PatientTab };
-  PatientForm: { patientId?: string };
+  PatientForm: { patientId?: string; initialName?: string; nextRoute?: PatientTaskRoute };
   PatientDeletion: { patientId: string };
   AssessmentForm: { patientId: string; assessmentId?: string };
   Foods: undefined;

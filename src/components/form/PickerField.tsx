@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
-import { colors, spacing } from '../../constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, spacing, tones } from '../../constants/theme';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { Touchable } from '../Touchable';
@@ -23,18 +23,31 @@ export function PickerField({
   onPress,
   ...texts
 }: Props) {
+  if (isDisabled) {
+    return (
+      <FieldFrame {...texts}>
+        <View
+          accessible
+          role="group"
+          aria-label={`${texts.label}, ${text}`}
+          style={[fieldStyles.box, styles.readOnly]}
+        >
+          <AppText style={styles.text}>{text}</AppText>
+        </View>
+      </FieldFrame>
+    );
+  }
   return (
     <FieldFrame {...texts}>
       <Touchable
         aria-label={`${texts.label}, ${text || placeholder}`}
-        disabled={isDisabled}
         onPress={() => onPress()}
         style={[fieldStyles.box, styles.box, !!texts.error && fieldStyles.invalid]}
       >
         <AppText color={text ? 'text' : 'placeholder'} style={styles.text}>
           {text || placeholder}
         </AppText>
-        {!isDisabled && <Icon name={icon} size={18} color={colors.secondaryText} />}
+        <Icon name={icon} size={18} color={colors.secondaryText} />
       </Touchable>
     </FieldFrame>
   );
@@ -42,5 +55,6 @@ export function PickerField({
 
 const styles = StyleSheet.create({
   box: { paddingRight: 8, gap: 2 },
+  readOnly: { borderColor: colors.divider, backgroundColor: tones.neutral.tint },
   text: { flex: 1, paddingVertical: spacing.xs },
 });
