@@ -51,6 +51,5 @@ export function parseMeasures(weights: Weight[]): HouseholdMeasure[] {
   return [...weights]
     .sort((left, right) => rankWeight(left) - rankWeight(right))
     .map(parseMeasure)
-    .filter(measure => measure !== null)
-    .filter((measure, index, all) => all.findIndex(({ name }) => name === measure.name) === index);
+    .filter(measure => measure !== null);
 }

@@ -1,15 +1,10 @@
 /** Estimates from a food's name and metadata how far it is from the plain, everyday form. */
 import { tokenizeText } from '../../src/domain/foods/words';
+import type { SourceFood } from './sourceFoods';
 
-interface FoodDescription {
-  name: string;
-  group: string;
-  hasManufacturer: boolean;
-  /** Whether the food is used in the US national dietary survey, which marks it as common. */
-  isInSurvey: boolean;
-}
-
-const COSTS = { qualifier: 2, processing: 4, uncommon: 5, brand: 8, specialGroup: 10 };
+/** The foods of commonFoods.csv cost 0, and every other food at least this much. */
+const MINIMUM_COST = 10;
+const COSTS = { qualifier: 2, processing: 4, outsideSurvey: 5, brand: 8, specialGroup: 10 };
 
 /** Baby foods, fast foods, meals and entrees, Native American foods, restaurant foods. */
 const SPECIAL_GROUPS = new Set(['0300', '2100', '2200', '3500', '3600']);
@@ -43,14 +38,15 @@ export function moveCategoryToEnd(name: string): string {
   return name.replace(CATEGORY_PREFIX, '$2, $1');
 }
 
-export function calculateBaseCost(food: FoodDescription): number {
+export function calculateBaseCost(food: SourceFood): number {
   const description = food.name.replace(CATEGORY_PREFIX, '$2').replace(NEUTRAL_PHRASES, '');
   const qualifiers = tokenizeText(description).filter(word => !NEUTRAL_WORDS.has(word));
   const isBranded = food.hasManufacturer || /[A-Z]{3}/.test(food.name.replace('USDA', ''));
   return (
+    MINIMUM_COST +
     qualifiers.length * COSTS.qualifier +
     (qualifiers.some(word => PROCESSING_WORDS.has(word)) ? COSTS.processing : 0) +
-    (food.isInSurvey ? 0 : COSTS.uncommon) +
+    (food.isInSurvey ? 0 : COSTS.outsideSurvey) +
     (isBranded ? COSTS.brand : 0) +
     (SPECIAL_GROUPS.has(food.group) ? COSTS.specialGroup : 0)
   );

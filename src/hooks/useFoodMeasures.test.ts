@@ -2,6 +2,7 @@ import { renderHook, waitFor } from '@testing-library/react-native';
 import { useFoodMeasures } from './useFoodMeasures';
 
 jest.mock('./useRecords', () => ({ useRecord: () => null }));
+jest.mock('../context/FormatterContext', () => ({ useFormatter: () => ({ language: 'en' }) }));
 jest.mock('../storage/referenceFoodAsset', () => ({
   readReferenceFoodAsset: async () => require('../../assets/foods/usdaSr28.json'),
 }));

@@ -1,25 +1,31 @@
 import { useEffect, useState } from 'react';
+import { useFormatter } from '../context/FormatterContext';
 import { decodeReferenceCatalog, type ReferenceCatalog } from '../domain/foods/referenceFoods';
+import type { Language } from '../i18n/languages';
 import { readReferenceFoodAsset } from '../storage/referenceFoodAsset';
 
-let loadedCatalog: ReferenceCatalog | undefined;
+type Catalogs = Partial<Record<Language, ReferenceCatalog>>;
 
-async function loadCatalog(): Promise<ReferenceCatalog> {
+const loadedCatalogs: Catalogs = {};
+
+async function loadCatalog(language: Language): Promise<Catalogs> {
   const asset = await readReferenceFoodAsset();
-  loadedCatalog ??= decodeReferenceCatalog(asset);
-  return loadedCatalog;
+  loadedCatalogs[language] ??= decodeReferenceCatalog(asset, language);
+  return { ...loadedCatalogs };
 }
 
 /** The USDA foods, undefined until loaded. They ship in the app and are decoded on first use. */
 export function useReferenceCatalog(isNeeded = true): ReferenceCatalog | undefined {
-  const [catalog, setCatalog] = useState(loadedCatalog);
+  const { language } = useFormatter();
+  const [catalogs, setCatalogs] = useState(loadedCatalogs);
   const [loadError, setLoadError] = useState<unknown>();
+  const catalog = catalogs[language];
 
   useEffect(() => {
     if (isNeeded && !catalog) {
-      loadCatalog().then(setCatalog, setLoadError);
+      loadCatalog(language).then(setCatalogs, setLoadError);
     }
-  }, [isNeeded, catalog]);
+  }, [isNeeded, catalog, language]);
 
   if (loadError) {
     // The error boundary shows it with a Retry button.

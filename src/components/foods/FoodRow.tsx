@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { useFormatter } from '../../context/FormatterContext';
 import type { NutrientsPer100 } from '../../domain/foods/food';
+import { mapMacros } from '../../domain/nutrients';
 import { joinCaption } from '../../helpers/text';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { AppText } from '../AppText';
+import { usePlanFormatter } from '../plans/planFormatter';
 import { Touchable } from '../Touchable';
 
 interface Props {
@@ -21,13 +22,9 @@ interface Props {
 /** Unlike `ListRow`, it never truncates: table names differ in their last words, as raw or cooked. */
 export function FoodRow({ food, source, onPress, children }: Props) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
+  const { formatKcal, formatMacros } = usePlanFormatter();
   const isStacked = useHasLargeText();
-  const macros = t('foods.macroSummary', {
-    protein: formatNumber(food.protein100, 1),
-    carb: formatNumber(food.carb100, 1),
-    fat: formatNumber(food.fat100, 1),
-  });
+  const macros = formatMacros(mapMacros(macro => food[`${macro}100`]));
   const content = (
     <>
       <View style={!isStacked && styles.text}>
@@ -39,7 +36,7 @@ export function FoodRow({ food, source, onPress, children }: Props) {
       </View>
       <View style={isStacked ? styles.stackedEnergy : styles.energy}>
         <AppText variant="bodyStrong" color="primary">
-          {formatNumber(food.kcal100)} {t('units.kcal')}
+          {formatKcal(food.kcal100)}
         </AppText>
         <AppText variant="small" color="secondaryText">
           {t('foods.per100')}

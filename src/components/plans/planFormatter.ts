@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../context/FormatterContext';
 import { describeMeasureCount } from '../../domain/plans/measureCount';
-import type { NutrientTotals } from '../../domain/nutrients';
+import type { Macro } from '../../domain/nutrients';
 import type { Formatter } from '../../helpers/formatter';
 import type { FoodPortion } from '../../types/records';
 
@@ -34,7 +34,7 @@ export function createPlanFormatter(t: TFunction, { formatNumber, formatDecimal 
       return measure ? t('plans.amount.withGrams', { measure, grams }) : grams;
     },
     /** `P 4.1 · C 42.0 · F 0.5`. */
-    formatMacros: ({ protein, carb, fat }: NutrientTotals) =>
+    formatMacros: ({ protein, carb, fat }: Record<Macro, number>) =>
       t('plans.macroLine', {
         protein: formatNumber(protein, 1),
         carb: formatNumber(carb, 1),

@@ -31,7 +31,8 @@ const EGG: AllergenGroup = {
 const WHEAT_FOODS = `wheat, gluten, bread, pasta, spaghetti, macaroni, noodle, lasagna, couscous,
   bulgur, semolina, spelt, seitan, cracker, cookie, biscuit, cake, bagel, muffin, croissant, pizza,
   pancake, waffle, pretzel, pie, doughnut, sandwich, breaded, trigo, pão, pães, macarrão, lasanha,
-  biscoito, bolacha, bolo, torrada, pastel, empada, coxinha, quibe, nhoque, milanesa, rosca`;
+  biscoito, bolacha, bolo, torrada, pastel, empada, coxinha, quibe, nhoque, milanesa, rosca,
+  cuscuz marroquino, shoyu, soy sauce, molho de soja`;
 const WHEAT_EXCEPTIONS = 'rice noodle, rice cake, pão de queijo, pasta de';
 
 const WHEAT: AllergenGroup = {
@@ -69,6 +70,8 @@ const FISH: AllergenGroup = {
   foods: `fish, salmon, tuna, cod, sardine, anchovy, tilapia, trout, mackerel, herring, haddock,
     halibut, catfish, swordfish, surimi, peixe, pescada, pescadinha, salmão, atum, bacalhau,
     sardinha, anchova, truta, merluza, cação, corvina, pintado, lambari, manjuba, abadejo, tucunaré`,
+  // Without its accents, the fish cação is spelled as cacao.
+  exceptions: 'cacao solids, cacao nibs',
 };
 
 const SHELLFISH: AllergenGroup = {
@@ -76,13 +79,14 @@ const SHELLFISH: AllergenGroup = {
   foods: `shellfish, crustacean, mollusk, shrimp, prawn, crab, lobster, crayfish, clam, mussel,
     oyster, scallop, squid, octopus, marisco, camarão, camarões, caranguejo, siri, lagosta,
     mexilhão, ostra, vieira, lula, polvo`,
-  exceptions: 'oyster mushroom, mushroom oyster, squash summer scallop, crab apple',
+  exceptions:
+    'oyster mushroom, mushroom oyster, squash summer scallop, crab apple, includes oyster',
 };
 
 const SEAFOOD: AllergenGroup = {
   triggers: 'seafood, frutos do mar',
   foods: `seafood, frutos do mar, ${FISH.foods}, ${SHELLFISH.foods}`,
-  exceptions: SHELLFISH.exceptions,
+  exceptions: `${FISH.exceptions}, ${SHELLFISH.exceptions}`,
 };
 
 const SESAME: AllergenGroup = {
@@ -106,7 +110,7 @@ const VEGETARIAN: AllergenGroup = {
   triggers: 'vegetarian, vegetariano, vegetariana',
   foods: `chicken, turkey, duck, sausage, frankfurter, gelatin, carne, frango, galinha, peru, pato,
     salsicha, mortadela, gelatina, ${RED_MEAT.foods}, ${SEAFOOD.foods}`,
-  exceptions: `carne de soja, ${SHELLFISH.exceptions}`,
+  exceptions: `carne de soja, ${SEAFOOD.exceptions}`,
 };
 
 const VEGAN: AllergenGroup = {
@@ -140,4 +144,4 @@ export const FILLER_WORDS = `allergy allergic intolerance intolerant sensitivity
   black brown sweet added but for alergia alérgico alérgica intolerância intolerante sensibilidade
   reação restrição doença dieta evita evitar gosta come não nenhum nenhuma conhecida sem com por
   para aos dos das leve grave alimento alimentar derivado proteína cru crua cozido cozida vermelho
-  vermelha branco branca verde preto baixo pouco`;
+  vermelha branco branca verde preto baixo pouco pele skin`;

@@ -14,6 +14,7 @@ test.each([
   ['allergic to strawberries', 'Morango, cru'],
   ['morango', 'Strawberries, raw'],
   ['vegetarian', 'Frango, peito, grelhado'],
+  ['gluten', 'Molho de soja'],
   ['milk', 'Milk, lactose-free'],
   ['milk', 'Peanut butter and cheese crackers'],
 ])('%s flags %s', (allergies, foodName) => {
@@ -31,6 +32,7 @@ test.each([
   ['gluten', 'Bread, gluten-free'],
   ['lactose', 'Leite sem lactose'],
   ['wheat', 'Buckwheat'],
+  ['fish', 'Chocolate, dark, 70-85% cacao solids'],
   ['red wine', 'Beans, red kidney'],
   ['carne de porco', 'Carne, bovina, patinho'],
   ['No known food allergies', 'Fast food, no salt'],

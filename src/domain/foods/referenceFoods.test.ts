@@ -1,10 +1,15 @@
 import asset from '../../../assets/foods/usdaSr28.json';
+import type { Language } from '../../i18n/languages';
 import { LIMITS } from '../../types/generated/limits';
+import { findAllergyMatches } from './allergies';
 import { createDefaultPortion } from './food';
 import { decodeReferenceCatalog, type ReferenceFoodAsset } from './referenceFoods';
 import { searchFoods } from './search';
 
-const { foods, prefixIndex } = decodeReferenceCatalog(asset as unknown as ReferenceFoodAsset);
+const decodeCatalog = (language: Language) =>
+  decodeReferenceCatalog(asset as unknown as ReferenceFoodAsset, language);
+const { foods, prefixIndex } = decodeCatalog('en');
+const portugueseFoods = decodeCatalog('pt-BR').foods;
 
 function isWithin(value: number, limits: { minimum: number; maximum: number }): boolean {
   return value >= limits.minimum && value <= limits.maximum;
@@ -57,6 +62,7 @@ test.each([
   ['chicken breast', 'Chicken, broilers or fryers, breast, meat only, cooked, roasted'],
   ['apple', 'Apples, raw, with skin'],
   ['almonds', 'Nuts, almonds'],
+  ['bread', 'Bread, whole-wheat, commercially prepared'],
   ['azeite', 'Oil, olive, salad or cooking'],
   ['ovo', 'Egg, whole, raw, fresh'],
   ['feijão preto', 'Beans, black, mature seeds, cooked, boiled, without salt'],
@@ -69,6 +75,53 @@ test.each([
 test.each(['c', 'ch b', 'berry', 'couve', 'peito de frango', '2% milk', 'zzz'])(
   'the prefix index does not change the results of %s',
   query => {
-    expect(searchFoods(foods, query, prefixIndex)).toEqual(searchFoods(foods, query));
+    for (const catalogFoods of [foods, portugueseFoods]) {
+      expect(searchFoods(catalogFoods, query, prefixIndex)).toEqual(
+        searchFoods(catalogFoods, query),
+      );
+    }
   },
 );
+
+test('a banana starts as one fruit, not as a cup of slices', () => {
+  const [banana] = searchFoods(foods, 'banana', prefixIndex).map(createDefaultPortion);
+
+  expect(banana).toMatchObject({ grams: 118, measure: { name: 'medium' } });
+});
+
+describe('in Portuguese', () => {
+  test('an everyday food has a Portuguese name and measures, and its published values', () => {
+    expect(portugueseFoods.find(food => food.id === 'usda:20045')).toMatchObject({
+      name: 'Arroz branco, cozido',
+      sourceName: 'Rice, white, long-grain, regular, enriched, cooked',
+      kcal100: 130,
+      measures: [{ name: 'xícara', grams: 158 }],
+    });
+  });
+
+  test.each([
+    ['feijao carioca', 'Feijão carioca ou rajado, cozido'],
+    ['azeite de oliva', 'Azeite de oliva'],
+    ['castanha do pará', 'Castanha-do-pará'],
+    ['leite em pó', 'Leite em pó integral'],
+    ['iogurte natural', 'Iogurte natural, integral'],
+    ['couve', 'Couve, crua'],
+    ['oats', 'Aveia em flocos'],
+    ['pato cru', 'Duck, domesticated, meat only, raw'],
+  ])('%s finds %s first', (query, name) => {
+    expect(searchFoods(portugueseFoods, query, prefixIndex)[0]?.name).toBe(name);
+  });
+
+  test.each(['milk', 'egg', 'gluten', 'peanut', 'soy', 'seafood', 'sesame', 'pork', 'vegan'])(
+    'a translation keeps the flag of an allergy to %s',
+    allergy => {
+      const isFlagged = (name: string) => findAllergyMatches(name, allergy).length > 0;
+      const unflaggedNames = portugueseFoods
+        .filter(({ name, sourceName }) => name !== sourceName)
+        .filter(({ name, sourceName }) => isFlagged(sourceName) && !isFlagged(name))
+        .map(food => food.name);
+
+      expect(unflaggedNames).toEqual([]);
+    },
+  );
+});

@@ -33,6 +33,10 @@ test('the food itself ranks above dishes and longer words', () => {
   ]);
 });
 
+test('a whole Portuguese word is not completed to another food', () => {
+  expect(searchNames(['Cassava, raw', 'Apples, raw'], 'maçã')).toEqual(['Apples, raw']);
+});
+
 test('an empty query keeps the order', () => {
   expect(searchNames(['Bagel, egg', 'Egg'], ' ')).toEqual(['Bagel, egg', 'Egg']);
 });

@@ -88,15 +88,18 @@ function lookUpTerm(prefixIndex: PrefixIndex, term: Term): number[] | null {
   return keys.size === 1 ? indexes : [...new Set(indexes)].sort((left, right) => left - right);
 }
 
-function selectCandidates(foods: readonly SearchableFood[], terms: Term[], index: PrefixIndex) {
+function selectCandidates<Food>(foods: readonly Food[], terms: Term[], index: PrefixIndex) {
   const [fewestIndexes] = terms
     .map(term => lookUpTerm(index, term))
     .filter(indexes => indexes !== null)
     .sort((left, right) => left.length - right.length);
-  return fewestIndexes?.map(foodIndex => foods[foodIndex] as SearchableFood) ?? foods;
+  return fewestIndexes?.map(foodIndex => foods[foodIndex] as Food) ?? foods;
 }
 
-function filterByTerm(foods: readonly SearchableFood[], term: Term): readonly SearchableFood[] {
+function filterByTerm<Food extends SearchableFood>(
+  foods: readonly Food[],
+  term: Term,
+): readonly Food[] {
   return foods.filter(food => includesAny(food.searchKey, term.prefixes));
 }
 
@@ -117,18 +120,18 @@ function calculateMatchCost(searchKey: string, terms: Term[]): number {
 }
 
 /** The foods that match every word of `query`, best first. Ties keep the order of `foods`. */
-export function searchFoods(
-  foods: readonly SearchableFood[],
+export function searchFoods<Food extends SearchableFood>(
+  foods: readonly Food[],
   query: string,
   prefixIndex?: PrefixIndex,
-): readonly SearchableFood[] {
+): readonly Food[] {
   const terms = parseQuery(query);
   if (terms.length === 0) {
     return foods;
   }
   const candidates = prefixIndex ? selectCandidates(foods, terms, prefixIndex) : foods;
   // Costs are small integers, so a bucket sort ranks the matches in one pass.
-  const foodsByCost: SearchableFood[][] = [];
+  const foodsByCost: Food[][] = [];
   for (const food of terms.reduce(filterByTerm, candidates)) {
     const cost = food.baseCost + calculateMatchCost(food.searchKey, terms);
     (foodsByCost[cost] ??= []).push(food);

@@ -6,11 +6,11 @@ const QUARTER_SYMBOLS = ['', '¼', '½', '¾'];
 const EXACT_TOLERANCE = 0.05;
 
 const REGULAR_NOUNS = `bag bar bottle bowl breast can clove container cube cup egg fillet fruit
-  handful ladle link package packet piece plate portion pot scoop serving sheet slice spear spoon
+  handful ladle link roll package packet piece plate portion pot scoop serving sheet slice spear spoon
   square stalk stick strip tablespoon teaspoon unit wedge
   barra bife cheia cheio concha copo dente dose escumadeira fatia filé fina folha gomo grossa lata
   média médio pedaço pequena pequeno pitada posta pote prato punhado rasa raso rodela sachê
-  unidade xícara grande`;
+  unidade xícara grande espiga quadrado`;
 const INVARIANT_WORDS = 'extra fl jumbo large medium ml oz small tbsp thick thin tsp whole';
 const IRREGULAR_PLURALS = {
   glass: 'glasses',

@@ -8,9 +8,9 @@ export const foods: typeof en.foods = {
   search: 'Buscar alimentos',
   per100: 'por 100 g',
   valuesPer100: 'Valores por 100 g',
-  macroSummary: 'P {{protein}} · C {{carb}} · G {{fat}}',
   allergyFlag: 'Confira a restrição: {{matches}}',
   segments: { own: 'Meus alimentos', reference: 'Referência' },
+  noResultsMessage: 'Nenhum dos seus alimentos tem este nome.',
   empty: {
     title: 'Nenhum alimento ainda',
     message: 'Adicione o primeiro alimento, com os valores por 100 g.',
@@ -48,16 +48,18 @@ export const foods: typeof en.foods = {
   reference: {
     source: 'USDA',
     credit:
-      '{{total}} alimentos da tabela do USDA (SR28). Os nomes estão em inglês, mas a busca entende palavras comuns em português.',
+      '{{total}} alimentos da tabela do USDA (SR28). Os do dia a dia estão em português; os demais, em inglês. Para pratos brasileiros, importe a TACO.',
     detailTitle: 'Alimento de referência',
     detailSubtitle: 'USDA SR28, nº {{number}}',
+    sourceName: 'Nome no USDA: {{name}}',
+    search: 'Buscar na referência',
     copy: 'Copiar para meus alimentos',
     copied: 'Copiado para Meus alimentos',
   },
   picker: {
     recent: 'Recente',
     newSubtitle: 'Fica em Meus alimentos e entra no plano',
-    noResultsMessage: 'Confira a grafia ou crie este alimento.',
+    noResultsMessage: 'Tente menos palavras ou crie este alimento.',
     create: 'Criar alimento',
     allergyNote: 'Os alertas usam só o nome. Confira os ingredientes.',
   },

@@ -20,7 +20,7 @@ export function FoodsScreen() {
   const actions = (
     <>
       <IconButton
-        icon="file-import-outline"
+        icon="tray-arrow-down"
         label={t('foods.import')}
         onPress={() => navigation.navigate('FoodImport')}
       />
@@ -46,7 +46,11 @@ export function FoodsScreen() {
         </>
       }
     >
-      {segment === 'own' ? <OwnFoodList query={query} /> : <ReferenceFoodList query={query} />}
+      {segment === 'own' ? (
+        <OwnFoodList query={query} onSearchReference={() => setSegment('reference')} />
+      ) : (
+        <ReferenceFoodList query={query} />
+      )}
     </Screen>
   );
 }

@@ -5,14 +5,18 @@ import { Button } from '../../components/Button';
 import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
 import { FoodRow } from '../../components/foods/FoodRow';
-import { NoSearchResults } from '../../components/SearchSheet';
 import { Skeleton } from '../../components/Skeleton';
 import { UnsentMark } from '../../components/sync/UnsentMark';
 import { searchFoods } from '../../domain/foods/search';
 import { useOwnFoods } from '../../hooks/useOwnFoods';
 import { useIsDownloading } from '../../hooks/useRecords';
 
-export function OwnFoodList({ query }: { query: string }) {
+interface Props {
+  query: string;
+  onSearchReference(): void;
+}
+
+export function OwnFoodList({ query, onSearchReference }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const foods = useOwnFoods();
@@ -23,8 +27,16 @@ export function OwnFoodList({ query }: { query: string }) {
     if (!foods || isDownloading) {
       return <Skeleton rowCount={6} />;
     }
-    if (foods.length > 0) {
-      return <NoSearchResults />;
+    if (query.trim() !== '') {
+      return (
+        <EmptyState
+          icon="magnify"
+          tone="neutral"
+          title={t('common.noResults')}
+          message={t('foods.noResultsMessage')}
+          action={{ label: t('foods.reference.search'), onPress: onSearchReference }}
+        />
+      );
     }
     return (
       <>
@@ -39,7 +51,7 @@ export function OwnFoodList({ query }: { query: string }) {
         />
         <Button
           variant="text"
-          icon="file-import-outline"
+          icon="tray-arrow-down"
           label={t('foods.empty.importAction')}
           onPress={() => navigation.navigate('FoodImport')}
         />

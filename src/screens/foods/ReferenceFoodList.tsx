@@ -6,7 +6,7 @@ import { FoodRow } from '../../components/foods/FoodRow';
 import { NoSearchResults } from '../../components/SearchSheet';
 import { Skeleton } from '../../components/Skeleton';
 import { useFormatter } from '../../context/FormatterContext';
-import type { LibraryFood } from '../../domain/foods/food';
+import type { ReferenceFood } from '../../domain/foods/referenceFoods';
 import { searchFoods } from '../../domain/foods/search';
 import { useReferenceCatalog } from '../../hooks/useReferenceCatalog';
 import { ReferenceFoodSheet } from './ReferenceFoodSheet';
@@ -15,7 +15,7 @@ export function ReferenceFoodList({ query }: { query: string }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const catalog = useReferenceCatalog();
-  const [openFood, setOpenFood] = useState<LibraryFood>();
+  const [openFood, setOpenFood] = useState<ReferenceFood>();
   const results = useMemo(
     () => (catalog ? searchFoods(catalog.foods, query, catalog.prefixIndex) : []),
     [catalog, query],

@@ -6,20 +6,23 @@ import { RowGroup } from '../../components/Card';
 import { Columns } from '../../components/Columns';
 import { IconDisc } from '../../components/Disc';
 import { ListRow } from '../../components/ListRow';
+import { usePlanFormatter } from '../../components/plans/planFormatter';
 import { Sheet } from '../../components/Sheet';
 import { SummaryCard, SummaryTile } from '../../components/SummaryCard';
 import { spacing } from '../../constants/theme';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useFormatter } from '../../context/FormatterContext';
 import { useSyncClient } from '../../context/SessionContext';
-import { REFERENCE_ID_PREFIX, type LibraryFood } from '../../domain/foods/food';
+import { REFERENCE_ID_PREFIX } from '../../domain/foods/food';
+import type { ReferenceFood } from '../../domain/foods/referenceFoods';
 import { calculateTotals, MACROS } from '../../domain/nutrients';
 import { joinCaption } from '../../helpers/text';
 import { useAction } from '../../hooks/useAction';
 
-export function ReferenceFoodSheet({ food, onClose }: { food: LibraryFood; onClose(): void }) {
+export function ReferenceFoodSheet({ food, onClose }: { food: ReferenceFood; onClose(): void }) {
   const { t } = useTranslation();
-  const { formatNumber, formatDecimal } = useFormatter();
+  const { formatNumber } = useFormatter();
+  const { formatGrams, formatKcal, formatMacroGrams } = usePlanFormatter();
   const { showToast } = useFeedback();
   const navigation = useNavigation();
   const sync = useSyncClient();
@@ -50,6 +53,11 @@ export function ReferenceFoodSheet({ food, onClose }: { food: LibraryFood; onClo
             <AppText variant="bodyStrong" color="summaryText">
               {food.name}
             </AppText>
+            {food.sourceName !== food.name && (
+              <AppText variant="caption" color="summarySecondaryText">
+                {t('foods.reference.sourceName', { name: food.sourceName })}
+              </AppText>
+            )}
             <AppText variant="caption" color="summarySecondaryText">
               <AppText variant="figure" color="figure">
                 {formatNumber(food.kcal100)}
@@ -61,7 +69,7 @@ export function ReferenceFoodSheet({ food, onClose }: { food: LibraryFood; onClo
                 <SummaryTile
                   key={macro}
                   label={t(`foods.fields.${macro}100`)}
-                  value={`${formatNumber(food[`${macro}100`], 1)} ${t('units.g')}`}
+                  value={formatMacroGrams(food[`${macro}100`])}
                 />
               ))}
             </Columns>
@@ -74,8 +82,8 @@ export function ReferenceFoodSheet({ food, onClose }: { food: LibraryFood; onClo
                   leading={<IconDisc icon="cup-outline" size={34} />}
                   title={`1 ${name}`}
                   caption={joinCaption(
-                    `${formatDecimal(grams)} ${t('units.g')}`,
-                    `${formatNumber(calculateTotals([{ ...food, grams }]).kcal)} ${t('units.kcal')}`,
+                    formatGrams(grams),
+                    formatKcal(calculateTotals([{ ...food, grams }]).kcal),
                   )}
                 />
               ))}
