@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { colors, radii, TOUCH_TARGET } from '../constants/theme';
 import { AppText } from './AppText';
+import { HorizontalScroll } from './HorizontalScroll';
 import { Touchable } from './Touchable';
 
 export interface Option<Value extends string> {
@@ -31,7 +32,7 @@ export function SegmentedControl<Value extends string>({
   const segmentOffsets = useRef(new Map<string, number>());
 
   function scrollToSelection(animated: boolean) {
-    // The end of the previous segment stays visible, to show that the track scrolls.
+    // The margin keeps the selection clear of the left chevron.
     const x = (segmentOffsets.current.get(value) ?? 0) - TOUCH_TARGET;
     scrollView.current?.scrollTo({ x: Math.max(0, x), animated });
   }
@@ -40,13 +41,11 @@ export function SegmentedControl<Value extends string>({
 
   return (
     <View style={styles.track}>
-      <ScrollView
+      <HorizontalScroll
         ref={scrollView}
-        horizontal
+        backgroundColor={colors.primaryTint}
         role={isRadio ? 'radiogroup' : 'tablist'}
         aria-label={label}
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}
       >
         {options.map(option => {
@@ -73,7 +72,7 @@ export function SegmentedControl<Value extends string>({
             </Touchable>
           );
         })}
-      </ScrollView>
+      </HorizontalScroll>
     </View>
   );
 }

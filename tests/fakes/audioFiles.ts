@@ -1,7 +1,5 @@
 import type { AudioFiles } from '../../src/adapters/audioFiles';
 
-export type FakeAudioFiles = ReturnType<typeof createFakeAudioFiles>;
-
 const getPath = (...components: string[]) => components.join('/');
 
 /** `files` maps each path to the milliseconds of it that are decodable without finalizing. */
