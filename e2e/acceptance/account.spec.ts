@@ -1,3 +1,4 @@
+import { startStalledExport } from '../support/exports';
 import { expect, PASSWORD, test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
 import { signIn } from '../support/security';
@@ -108,3 +109,20 @@ test('an export before the first download warns that it is incomplete', async ({
   await phone.tapRow('Readable document');
   await phone.expectText(/the file may be incomplete/);
 });
+
+test('a practice export shows its progress', async ({ phone, demo }) => {
+  await phone.launch(demo.api);
+  await startStalledExport(phone, ANA.name);
+  await phone.expectText(/^\d+% · Keep this screen open$/);
+});
+
+for (const button of ['Cancel export', 'Back']) {
+  test(`${button} stops a practice export and shares nothing`, async ({ phone, demo }) => {
+    await phone.launch(demo.api);
+    await startStalledExport(phone, ANA.name);
+    await phone.tap(button);
+    await phone.setControl('storage', 'working');
+    await phone.expectText('Export cancelled');
+    expect(await phone.page.evaluate(() => window.previewDevice.sharedItems)).toEqual([]);
+  });
+}

@@ -1,3 +1,4 @@
+import { startStalledExport } from '../support/exports';
 import { capturePdf, defineScene } from '../support/screenshots';
 import { signIn } from '../support/security';
 
@@ -38,4 +39,18 @@ defineScene('account-patient', async ({ phone, t, demo, capture }) => {
   await phone.tapRow(t('account.deletion.title'));
   await phone.expectText(t('account.irreversible'));
   await capture('deletion');
+});
+
+defineScene('account-export', async ({ phone, t, demo, capture }) => {
+  await phone.launch(demo.api);
+  await startStalledExport(phone, demo.patients.ana.name);
+  await capture('progress');
+  await phone.tap(t('account.export.cancel'));
+  await phone.setControl('storage', 'unreadable');
+  await phone.expectText(t('account.export.cancelled'));
+  await phone.tapRow(t('account.export.practice'));
+  await capture('formats');
+  await phone.tapRow(t('account.export.json'));
+  await phone.expectText(t('errors.device'));
+  await capture('error');
 });

@@ -2,7 +2,7 @@ import { buildMeal, buildMealItem } from '../../tests/builders';
 import { createPlanFormatter } from '../components/plans/planFormatter';
 import { createFormatter } from '../helpers/formatter';
 import { createI18n } from '../i18n';
-import { calculateDayTotals, calculateTotals } from './nutrients';
+import { calculateDayTotals, calculateKcal, calculateTotals } from './nutrients';
 
 test('150 g of rice gives 195 kcal, P 4.1, C 42.0 and F 0.5', () => {
   expect(calculateTotals([buildMealItem({ grams: 150 })])).toMatchObject({
@@ -48,4 +48,9 @@ test('an empty day has no shares', () => {
 
 test('substitutions are left out of the totals', () => {
   expect(calculateTotals([buildMealItem({ substitutions: [buildMealItem()] })]).kcal).toBe(195);
+});
+
+test('energy alone is summed before it is rounded', () => {
+  const item = buildMealItem({ grams: 25, kcal100: 130 });
+  expect(calculateKcal([item, item])).toBe(65);
 });

@@ -63,6 +63,11 @@ export function calculateTotals(portions: readonly Portion[]): NutrientTotals {
   return roundSums(sumPortions(portions));
 }
 
+/** The energy of `calculateTotals`, without the slow divisions of its shares. */
+export function calculateKcal(portions: readonly Portion[]): number {
+  return roundHalfUp(sumDecimals(portions.map(portion => sumPortion(portion).kcal)));
+}
+
 export function calculateDayTotals(
   meals: readonly { items: readonly Portion[] }[],
 ): NutrientTotals {

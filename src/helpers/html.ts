@@ -19,5 +19,16 @@ function renderValue(value: HtmlValue): string {
 
 /** A template tag that escapes every interpolated value except nested `html` templates. */
 export function html(strings: TemplateStringsArray, ...values: HtmlValue[]): Html {
-  return new Html(strings.map((text, index) => text + renderValue(values[index])).join(''));
+  return new Html(
+    strings.reduce((markup, text, index) => markup + text + renderValue(values[index]), ''),
+  );
+}
+
+/** Escaped text cannot contain this comment. */
+const SLOT = new Html('<!--slot-->');
+
+/** The markup before and after `slot`, for content that is too large to build at once. */
+export function splitAtSlot(render: (slot: Html) => Html): [opening: string, closing: string] {
+  const [opening = '', closing = ''] = render(SLOT).markup.split(SLOT.markup);
+  return [opening, closing];
 }

@@ -28,6 +28,8 @@ export interface PrintDocument {
   body: Html;
   /** Additional CSS. It is not escaped, so it must not contain user text. */
   styles?: string;
+  /** For a page that a phone's browser opens, which would otherwise zoom out. */
+  isResponsive?: boolean;
 }
 
 export function renderPrintDocument({
@@ -36,11 +38,13 @@ export function renderPrintDocument({
   author,
   body,
   styles,
+  isResponsive,
 }: PrintDocument): Html {
   return html`<!doctype html>
     <html lang="${language}">
       <head>
         <meta charset="utf-8" />
+        ${isResponsive && html`<meta name="viewport" content="width=device-width" />`}
         <title>${title}</title>
         ${new Html(`<style>${BASE_STYLES}${styles ?? ''}</style>`)}
       </head>

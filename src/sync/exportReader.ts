@@ -1,5 +1,4 @@
 /** Reads records for an export: queued edits are applied, and no partition stays in memory. */
-import { sortByName } from '../helpers/text';
 import type { Patient, PatientResource, RecordOf, Resource } from '../types/records';
 import { getPartitionName, getPrimaryCollection, PRACTICE_KEYS } from './collections';
 import type { LocalState } from './localState';
@@ -10,9 +9,6 @@ type ExportedPatient = Omit<Patient, 'inviteCode' | 'inviteExpiresAt'>;
 export type PatientRecord = { patient: ExportedPatient } & {
   [R in PatientResource]: RecordOf<R>[];
 };
-
-/** Receives a whole number from 0 to 100. */
-export type ProgressListener = (percent: number) => void;
 
 export async function readRecords<R extends Resource>(
   state: LocalState,
@@ -47,19 +43,4 @@ export async function readPatientRecord(
       readRecords(state, 'activityDays', keys),
     ]);
   return { patient, plans, assessments, consultations, appointments, payments, activityDays };
-}
-
-/** Converts every patient's record in name order, holding one record at a time. */
-export async function mapPatientRecords<Output>(
-  state: LocalState,
-  convertRecord: (record: PatientRecord) => Output,
-  onProgress?: ProgressListener,
-): Promise<Output[]> {
-  const outputs: Output[] = [];
-  const patients = sortByName(await readRecords(state, 'patients'));
-  for (const patient of patients) {
-    outputs.push(convertRecord(await readPatientRecord(state, patient)));
-    onProgress?.(Math.floor((100 * outputs.length) / patients.length));
-  }
-  return outputs;
 }

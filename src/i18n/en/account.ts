@@ -56,7 +56,9 @@ export const account = {
     jsonCaption: 'Every field, for another system',
     sensitive: 'The file holds health data and is not encrypted. Keep it somewhere safe.',
     preparing: 'Preparing the file…',
-    progress: 'Preparing the file… {{percent}}%',
+    progress: '{{percent}}% · Keep this screen open',
+    cancel: 'Cancel export',
+    cancelled: 'Export cancelled',
     recordFile: 'record',
     incompleteTitle: 'Still downloading',
     incompleteMessage:

@@ -48,7 +48,7 @@ export const account: typeof en.account = {
   export: {
     patient: 'Exportar prontuário',
     patientCaption: 'Tudo sobre este paciente',
-    practice: 'Exportar consultório',
+    practice: 'Exportar todos os dados',
     practiceCaption: 'Pacientes, alimentos e modelos',
     pdf: 'Documento PDF',
     pdfCaption: 'Para ler, imprimir ou entregar',
@@ -58,7 +58,9 @@ export const account: typeof en.account = {
     jsonCaption: 'Todos os campos, para outro sistema',
     sensitive: 'O arquivo tem dados de saúde e não é criptografado. Guarde-o em local seguro.',
     preparing: 'Preparando o arquivo…',
-    progress: 'Preparando o arquivo… {{percent}}%',
+    progress: '{{percent}}% · Mantenha esta tela aberta',
+    cancel: 'Cancelar exportação',
+    cancelled: 'Exportação cancelada',
     recordFile: 'prontuário',
     incompleteTitle: 'Ainda baixando',
     incompleteMessage:

@@ -1,83 +1,76 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { IconDisc } from '../../components/Disc';
+import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { MenuSheet } from '../../components/MenuSheet';
+import { MeterBar } from '../../components/MeterBar';
 import { Notice } from '../../components/Notice';
-import { colors } from '../../constants/theme';
-import { useAdapters } from '../../context/AdaptersContext';
-import { useFeedback } from '../../context/FeedbackContext';
-import { useSyncClient } from '../../context/SessionContext';
-import type { Html } from '../../helpers/html';
-import { useAction } from '../../hooks/useAction';
-import type { ProgressListener } from '../../sync/exportReader';
+import { colors, spacing } from '../../constants/theme';
+import { useExport, type ShareExport } from './useExport';
+
+interface ProgressProps {
+  title: string;
+  /** 0 until the export has reported progress. */
+  percent: number;
+  onCancel(): void;
+}
+
+function ProgressRow({ title, percent, onCancel }: ProgressProps) {
+  const { t } = useTranslation();
+  if (percent === 0) {
+    return (
+      <ListRow
+        title={title}
+        caption={t('account.export.preparing')}
+        leading={<IconDisc icon="export-variant" />}
+        trailing={<ActivityIndicator color={colors.primary} aria-hidden />}
+      />
+    );
+  }
+  return (
+    <View style={styles.progress}>
+      <View style={styles.row}>
+        <ListRow
+          title={title}
+          caption={t('account.export.progress', { percent })}
+          leading={<IconDisc icon="export-variant" />}
+        >
+          <MeterBar fraction={percent / 100} trackColor={colors.divider} />
+        </ListRow>
+      </View>
+      <IconButton icon="close" label={t('account.export.cancel')} onPress={onCancel} />
+    </View>
+  );
+}
 
 interface Props {
   title: string;
   caption: string;
-  fileStem: string;
   documentFormat: 'pdf' | 'html';
-  renderDocument(onProgress: ProgressListener): Promise<Html>;
-  serializeData(onProgress: ProgressListener): Promise<string>;
+  shareDocument: ShareExport;
+  shareData: ShareExport;
 }
 
 /** A row that asks for the format of an export, and shows progress while it is made. */
-export function ExportRow(props: Props) {
-  const { title, caption, fileStem, documentFormat, renderDocument, serializeData } = props;
+export function ExportRow({ title, caption, documentFormat, shareDocument, shareData }: Props) {
   const { t } = useTranslation();
-  const { askConfirmation } = useFeedback();
-  const { sharing } = useAdapters();
-  const { state } = useSyncClient();
   const [isChoosing, setIsChoosing] = useState(false);
-  const [percent, setPercent] = useState(0);
-  const progressCaption =
-    percent > 0 ? t('account.export.progress', { percent }) : t('account.export.preparing');
-
-  async function shareDocument() {
-    const document = await renderDocument(setPercent);
-    await (documentFormat === 'pdf'
-      ? sharing.sharePdf(fileStem, document)
-      : sharing.shareFile({
-          fileName: `${fileStem}.html`,
-          mimeType: 'text/html',
-          content: document.markup,
-        }));
-  }
-
-  async function shareData() {
-    const content = await serializeData(setPercent);
-    await sharing.shareFile({
-      fileName: `${fileStem}.json`,
-      mimeType: 'application/json',
-      content,
-    });
-  }
-
-  const { run: runExport, isRunning } = useAction(async (shareExport: () => Promise<void>) => {
-    setPercent(0);
-    const canExport =
-      state.snapshots.getState().hasSynced ||
-      (await askConfirmation({
-        title: t('account.export.incompleteTitle'),
-        message: t('account.export.incompleteMessage'),
-        confirmLabel: t('account.export.exportAnyway'),
-      }));
-    if (canExport) {
-      await shareExport();
-    }
-  });
-
+  const { runExport, cancelExport, isRunning, percent } = useExport();
   return (
     <>
-      <ListRow
-        title={title}
-        caption={isRunning ? progressCaption : caption}
-        leading={<IconDisc icon="export-variant" />}
-        trailing={isRunning && <ActivityIndicator color={colors.primary} aria-hidden />}
-        hasChevron={!isRunning}
-        onPress={() => setIsChoosing(!isRunning)}
-      />
+      {isRunning ? (
+        <ProgressRow title={title} percent={percent} onCancel={cancelExport} />
+      ) : (
+        <ListRow
+          title={title}
+          caption={caption}
+          leading={<IconDisc icon="export-variant" />}
+          hasChevron
+          onPress={() => setIsChoosing(true)}
+        />
+      )}
       {isChoosing && (
         <MenuSheet
           title={title}
@@ -105,3 +98,8 @@ export function ExportRow(props: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flex: 1 },
+});

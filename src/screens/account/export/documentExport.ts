@@ -1,83 +1,73 @@
 /** The readable exports: a patient's record for a PDF, and the practice as one web page. */
-import { MACROS } from '../../../domain/nutrients';
-import { html, type Html } from '../../../helpers/html';
-import { renderPrintDocument } from '../../../helpers/printDocument';
-import { joinCaption, sortByName } from '../../../helpers/text';
-import {
-  mapPatientRecords,
-  readRecords,
-  type PatientRecord,
-  type ProgressListener,
-} from '../../../sync/exportReader';
-import type { LocalState } from '../../../sync/localState';
-import type { Food, Profile } from '../../../types/records';
-import { EXPORT_STYLES, renderSection, renderTable, type DocumentContext } from './documentParts';
+import type { TFunction } from 'i18next';
+import type { Formatter } from '../../../helpers/formatter';
+import { html, splitAtSlot, type Html } from '../../../helpers/html';
+import { renderPrintDocument, type PrintDocument } from '../../../helpers/printDocument';
+import type { PatientRecord } from '../../../sync/exportReader';
+import type { Profile } from '../../../types/records';
+import { createDocumentContext, type DocumentContext } from './documentContext';
+import { EXPORT_STYLES } from './documentParts';
+import { writeFoods, writeTemplates } from './librarySection';
 import { renderPatientRecord } from './patientSection';
-import { renderPlan } from './planSection';
+import { readSortedPatients, writePatientRecords, type PracticeExport } from './practiceExport';
 
-function renderDocument(context: DocumentContext, author: Profile, title: string, body: Html) {
-  const { t, formatter } = context;
+function renderDocument(
+  { t, formatter }: DocumentContext,
+  document: Omit<PrintDocument, 'language' | 'styles'>,
+): Html {
   const date = formatter.formatDate(formatter.today, 'long');
   return renderPrintDocument({
+    ...document,
     language: formatter.language,
-    title,
-    author,
     styles: EXPORT_STYLES,
     body: html`<p class="secondary">${t('account.document.exportedOn', { date })}</p>
-      ${body}`,
+      ${document.body}`,
   });
+}
+
+function renderChapter(context: DocumentContext, record: PatientRecord): Html {
+  return html`<section class="chapter" id="${record.patient.id}">
+    ${renderPatientRecord(context, record)}
+  </section>`;
 }
 
 export function renderPatientDocument(
-  context: DocumentContext,
+  t: TFunction,
+  formatter: Formatter,
   profile: Profile,
   record: PatientRecord,
 ): Html {
+  const context = createDocumentContext(t, formatter);
   const body = renderPatientRecord(context, record);
-  return renderDocument(context, profile, record.patient.name, body);
+  return renderDocument(context, { author: profile, title: record.patient.name, body });
 }
 
-function renderFoods({ t, formatter }: DocumentContext, foods: Food[]): Html[] {
-  const columns = ['name', 'kcal100', 'protein100', 'carb100', 'fat100', 'measures'] as const;
-  const formatGrams = (grams: number) =>
-    t('plans.grams', { grams: formatter.formatDecimal(grams, 2) });
-  return renderTable(
-    columns.map(column => t(`foods.fields.${column}`)),
-    sortByName(foods).map(food => [
-      food.name,
-      t('plans.kcal', { kcal: formatter.formatDecimal(food.kcal100) }),
-      ...MACROS.map(macro => formatGrams(food[`${macro}100`])),
-      joinCaption(...food.measures.map(({ name, grams }) => `${name} (${formatGrams(grams)})`)),
-    ]),
-  );
-}
-
-export async function renderPracticeDocument(
-  context: DocumentContext,
-  profile: Profile,
-  state: LocalState,
-  onProgress?: ProgressListener,
-): Promise<Html> {
-  const { t } = context;
-  const renderChapter = (record: PatientRecord) => ({
-    link: html`<p><a href="#${record.patient.id}">${record.patient.name}</a></p>`,
-    content: html`<section class="chapter" id="${record.patient.id}">
-      ${renderPatientRecord(context, record)}
-    </section>`,
-  });
-  const chapters = await mapPatientRecords(state, renderChapter, onProgress);
-  const foods = renderFoods(context, await readRecords(state, 'foods'));
-  const templates = sortByName(await readRecords(state, 'planTemplates')).map(template =>
-    renderPlan(context, template),
-  );
+export async function writePracticeDocument(
+  t: TFunction,
+  formatter: Formatter,
+  practiceExport: PracticeExport,
+): Promise<void> {
+  const { state, profile, appendText } = practiceExport;
+  const context = createDocumentContext(t, formatter);
   const title = t('account.document.practiceTitle');
-  const body = html`<h1>${title}</h1>
+  const [opening, closing] = splitAtSlot(body =>
+    renderDocument(context, { author: profile, title, body, isResponsive: true }),
+  );
+  const patients = await readSortedPatients(state);
+  await appendText(opening);
+
+  const index = html`<h1>${title}</h1>
     <h2>${t('patients.title')}</h2>
-    <nav class="columns">${chapters.map(({ link }) => link)}</nav>
-    ${chapters.map(({ content }) => content)}
-    <section class="chapter">
-      ${renderSection(t('account.document.sections.foods'), foods)}
-      ${renderSection(t('account.document.sections.templates'), templates)}
-    </section>`;
-  return renderDocument(context, profile, title, body);
+    <nav class="columns">
+      ${patients.map(({ id, name }) => html`<p><a href="#${id}">${name}</a></p>`)}
+    </nav>`;
+  await appendText(index.markup);
+  await writePatientRecords(
+    practiceExport,
+    patients,
+    record => renderChapter(context, record).markup,
+  );
+  await writeFoods(context, practiceExport);
+  await writeTemplates(context, practiceExport);
+  await appendText(closing);
 }

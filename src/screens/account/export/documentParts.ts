@@ -1,16 +1,10 @@
 /** The building blocks of the readable exports. */
-import type { TFunction } from 'i18next';
 import { colors, tones } from '../../../constants/theme';
 import { toWallClock } from '../../../helpers/calendar';
 import type { Formatter } from '../../../helpers/formatter';
 import { html, type Html } from '../../../helpers/html';
 import { compareText } from '../../../helpers/text';
 import type { Instant } from '../../../types/records';
-
-export interface DocumentContext {
-  t: TFunction;
-  formatter: Formatter;
-}
 
 export const EXPORT_STYLES = `
   @media screen { body { max-width: 760px; margin: 0 auto; padding: 24px 16px; } }
@@ -19,7 +13,7 @@ export const EXPORT_STYLES = `
   a { color: ${colors.primary}; }
   .facts td:first-child { width: 32%; color: ${colors.secondaryText}; }
   .facts tr { break-inside: auto; }
-  .columns { columns: 3; column-gap: 18pt; font-size: 10pt; }
+  .columns { columns: 120pt 3; column-gap: 18pt; font-size: 10pt; }
   .chapter { margin-top: 32pt; break-before: page; }
   .group td { padding-left: 4pt; background: ${tones.success.tint}; }
 `;
@@ -42,24 +36,29 @@ export function renderFacts(facts: readonly Fact[]): Html {
   </table>`;
 }
 
-/** Empty when there are no rows. */
-export function renderTable(headings: string[], rows: string[][]): Html[] {
-  const headingCells = headings.map(heading => html`<th>${heading}</th>`);
-  const bodyRows = rows.map(
+export function renderRows(rows: string[][]): Html {
+  return html`${rows.map(
     row =>
       html`<tr>
         ${row.map(cell => html`<td>${cell}</td>`)}
       </tr>`,
-  );
-  const table = html`<table>
+  )}`;
+}
+
+export function renderTableFrame(headings: string[], body: Html): Html {
+  return html`<table>
     <thead>
       <tr>
-        ${headingCells}
+        ${headings.map(heading => html`<th>${heading}</th>`)}
       </tr>
     </thead>
-    ${bodyRows}
+    ${body}
   </table>`;
-  return rows.length > 0 ? [table] : [];
+}
+
+/** Empty when there are no rows. */
+export function renderTable(headings: string[], rows: string[][]): Html[] {
+  return rows.length > 0 ? [renderTableFrame(headings, renderRows(rows))] : [];
 }
 
 /** Left out when `parts` is empty. */

@@ -17,8 +17,9 @@ import { readPatientRecord } from '../../../sync/exportReader';
 import { LocalState } from '../../../sync/localState';
 import { buildCreation, buildDeletion, buildUpdate, type Mutation } from '../../../sync/mutations';
 import type { Schemas } from '../../../types/records';
-import { renderPatientDocument, renderPracticeDocument } from './documentExport';
-import { serializePatient, serializePractice } from './jsonExport';
+import { renderPatientDocument, writePracticeDocument } from './documentExport';
+import { serializePatient, writePracticeData } from './jsonExport';
+import type { PracticeExport } from './practiceExport';
 
 type Records = Schemas['ChangedRecords'];
 
@@ -52,7 +53,36 @@ async function loadState(records: Partial<Records>, queue: Mutation[] = []) {
 
 async function renderRecord(records: Partial<Records>, exportedPatient = patient) {
   const record = await readPatientRecord(await loadState(records), exportedPatient);
-  return renderPatientDocument({ t, formatter }, profile, record).markup;
+  return renderPatientDocument(t, formatter, profile, record).markup;
+}
+
+/** Returns the texts that `writeFile` appended, in order. */
+async function collectAppends(
+  writeFile: (practiceExport: PracticeExport) => Promise<void>,
+  state: LocalState,
+  overrides: Partial<PracticeExport> = {},
+) {
+  const texts: string[] = [];
+  await writeFile({
+    state,
+    profile,
+    appendText: async text => void texts.push(text),
+    onProgress: () => undefined,
+    signal: new AbortController().signal,
+    ...overrides,
+  });
+  return texts;
+}
+
+async function serializePractice(state: LocalState, overrides?: Partial<PracticeExport>) {
+  return (await collectAppends(writePracticeData, state, overrides)).join('');
+}
+
+function collectDocumentAppends(state: LocalState) {
+  return collectAppends(
+    practiceExport => writePracticeDocument(t, formatter, practiceExport),
+    state,
+  );
 }
 
 test('a record holds queued creations and edits, and omits queued deletions', async () => {
@@ -79,12 +109,12 @@ test('a patient file holds nothing of another patient', async () => {
 });
 
 test('an export omits the invite code', async () => {
-  expect(await serializePractice(await loadState({}), profile)).not.toContain('K7M4QX');
+  expect(await serializePractice(await loadState({}))).not.toContain('K7M4QX');
 });
 
 test('the practice file parses back to the records', async () => {
   const records = { foods: [buildFood()], plans: [buildPlan({ patientId })] };
-  const file = JSON.parse(await serializePractice(await loadState(records), profile));
+  const file = JSON.parse(await serializePractice(await loadState(records)));
   expect(file).toMatchObject({
     profile,
     foods: records.foods,
@@ -93,29 +123,53 @@ test('the practice file parses back to the records', async () => {
 });
 
 test('the practice file has a member for every resource', async () => {
-  const file = JSON.parse(await serializePractice(await loadState({}), profile));
+  const file = JSON.parse(await serializePractice(await loadState({})));
   const memberNames = ['profiles', ...Object.keys(file), ...Object.keys(file.patients[0])];
   expect(RESOURCES.filter(resource => !memberNames.includes(resource))).toEqual([]);
 });
 
 test('progress is reported after each patient', async () => {
   const onProgress = jest.fn();
-  await serializePractice(
-    await loadState({ patients: [patient, buildPatient()] }),
-    profile,
-    onProgress,
-  );
+  await serializePractice(await loadState({ patients: [patient, buildPatient()] }), { onProgress });
   expect(onProgress.mock.calls).toEqual([[50], [100]]);
 });
 
+test('an aborted export rejects', async () => {
+  const controller = new AbortController();
+  const state = await loadState({ patients: [patient, buildPatient()] });
+  const overrides = { signal: controller.signal, onProgress: () => controller.abort() };
+  await expect(serializePractice(state, overrides)).rejects.toThrow('at patient 2 of 2');
+});
+
+test('the practice file lists its patients by name', async () => {
+  const patients = ['Bruno', 'Ângela', 'Clara'].map(name => buildPatient({ name }));
+  const file = JSON.parse(await serializePractice(await loadState({ patients })));
+  expect(file.patients).toMatchObject(
+    ['Ângela', 'Bruno', 'Clara'].map(name => ({ patient: { name } })),
+  );
+});
+
+test('the practice document is appended one patient at a time', async () => {
+  const texts = await collectDocumentAppends(
+    await loadState({ patients: [patient, buildPatient()] }),
+  );
+  expect(texts.filter(text => text.includes('<section'))).toHaveLength(2);
+});
+
+test('the practice document lists every food of a large library once', async () => {
+  const foods = Array.from({ length: 120 }, () => buildFood({ name: 'Pequi' }));
+  const markup = (await collectDocumentAppends(await loadState({ foods }))).join('');
+  expect(markup.match(/Pequi/g)).toHaveLength(120);
+});
+
 test('an empty practice gives a valid file', async () => {
-  const content = await serializePractice(await loadState({ patients: [] }), profile);
+  const content = await serializePractice(await loadState({ patients: [] }));
   expect(JSON.parse(content).patients).toEqual([]);
 });
 
 test('exporting the practice keeps no partition in memory', async () => {
   const state = await loadState({ plans: [buildPlan({ patientId })] });
-  await renderPracticeDocument({ t, formatter }, profile, state);
+  await collectDocumentAppends(state);
   expect(state.replica.getLoadedPartition(`plans/${patientId}`)).toBeUndefined();
 });
 

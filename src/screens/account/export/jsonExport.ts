@@ -1,12 +1,7 @@
 /** The data files. Their records have the API's field names. */
-import {
-  mapPatientRecords,
-  readRecords,
-  type PatientRecord,
-  type ProgressListener,
-} from '../../../sync/exportReader';
-import type { LocalState } from '../../../sync/localState';
+import { readRecords, type PatientRecord } from '../../../sync/exportReader';
 import type { Profile } from '../../../types/records';
+import { readSortedPatients, writePatientRecords, type PracticeExport } from './practiceExport';
 
 const FORMAT_VERSION = 1;
 
@@ -18,20 +13,22 @@ export function serializePatient(profile: Profile, record: PatientRecord): strin
   return JSON.stringify({ ...describeFile(profile), ...record }, null, 2);
 }
 
-/** Each patient is serialised as it is read, onto a line of its own. */
-export async function serializePractice(
-  state: LocalState,
-  profile: Profile,
-  onProgress?: ProgressListener,
-): Promise<string> {
+/** Each patient has a line of their own. */
+export async function writePracticeData(practiceExport: PracticeExport): Promise<void> {
+  const { state, profile, appendText } = practiceExport;
   const library = {
     ...describeFile(profile),
     foods: await readRecords(state, 'foods'),
     planTemplates: await readRecords(state, 'planTemplates'),
   };
   const members = Object.entries(library).map(
-    ([name, value]) => `"${name}": ${JSON.stringify(value)}`,
+    ([name, value]) => `"${name}": ${JSON.stringify(value)},\n`,
   );
-  const patients = await mapPatientRecords(state, record => JSON.stringify(record), onProgress);
-  return `{\n${members.join(',\n')},\n"patients": [\n${patients.join(',\n')}\n]\n}\n`;
+  await appendText(`{\n${members.join('')}"patients": [`);
+  await writePatientRecords(
+    practiceExport,
+    await readSortedPatients(state),
+    (record, index) => (index === 0 ? '\n' : ',\n') + JSON.stringify(record),
+  );
+  await appendText('\n]\n}\n');
 }

@@ -1,5 +1,4 @@
 /** One patient's whole record, oldest first within each section. */
-import { createMeasureFormatter } from '../../../components/assessments/measureFormatter';
 import { calculateBmi } from '../../../domain/anthropometry';
 import { sortAssessments } from '../../../domain/assessmentOrder';
 import { sortPlanVersions } from '../../../domain/planVersions';
@@ -7,14 +6,8 @@ import { html, type Html } from '../../../helpers/html';
 import { joinCaption } from '../../../helpers/text';
 import type { PatientRecord } from '../../../sync/exportReader';
 import type { Assessment, Consultation } from '../../../types/records';
-import {
-  formatInstant,
-  renderFacts,
-  renderSection,
-  renderTable,
-  sortByKey,
-  type DocumentContext,
-} from './documentParts';
+import type { DocumentContext } from './documentContext';
+import { formatInstant, renderFacts, renderSection, renderTable, sortByKey } from './documentParts';
 import { renderPlan } from './planSection';
 
 const MEASURES = [
@@ -55,12 +48,13 @@ function describeSkinfolds({ t, formatter }: DocumentContext, { skinfolds }: Ass
     const label = t(`assessments.skinfolds.sites.${site}`);
     return thickness !== null && `${label} ${formatter.formatDecimal(thickness)} ${t('units.mm')}`;
   });
-  return joinCaption(t(`assessments.skinfolds.protocols.${protocol}`), ...sites);
+  const coefficients = `${t('assessments.coefficients.label')}: ${t(`patients.sex.${coefficientSex}`)}`;
+  return joinCaption(t(`assessments.skinfolds.protocols.${protocol}`), coefficients, ...sites);
 }
 
 function renderAssessment(context: DocumentContext, assessment: Assessment): Html {
   const { t, formatter } = context;
-  const { getLabel, getUnit } = createMeasureFormatter(t, formatter);
+  const { getLabel, getUnit } = context.measureFormatter;
   const measures = MEASURES.map(measure => {
     const value = assessment[measure];
     const text = value === null ? null : `${formatter.formatDecimal(value, 2)} ${getUnit(measure)}`;
@@ -114,9 +108,12 @@ function renderPayments({ t, formatter }: DocumentContext, { payments }: Patient
   );
 }
 
-function renderActivity({ t, formatter }: DocumentContext, { activityDays }: PatientRecord) {
+function renderActivity(
+  { formatter, planFormatter }: DocumentContext,
+  { activityDays }: PatientRecord,
+) {
   const lines = sortByKey(activityDays, ({ date }) => date).map(({ date, activeKcal }) => {
-    const energy = t('plans.kcal', { kcal: formatter.formatNumber(activeKcal) });
+    const energy = planFormatter.formatKcal(activeKcal);
     return html`<p>${joinCaption(formatter.formatDate(date, 'medium'), energy)}</p>`;
   });
   return lines.length > 0 ? [html`<div class="columns">${lines}</div>`] : [];

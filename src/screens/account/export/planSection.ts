@@ -1,17 +1,17 @@
-import { createPlanFormatter } from '../../../components/plans/planFormatter';
-import { calculateDayTotals, calculateTotals, MACROS } from '../../../domain/nutrients';
+import { calculateDayTotals, calculateKcal, MACROS } from '../../../domain/nutrients';
 import { html, type Html } from '../../../helpers/html';
 import { joinCaption } from '../../../helpers/text';
 import type { FoodPortion, Meal, Plan, PlanTemplate } from '../../../types/records';
-import { renderFacts, type DocumentContext } from './documentParts';
+import type { DocumentContext } from './documentContext';
+import { renderFacts } from './documentParts';
 
-function renderMeal({ t, formatter }: DocumentContext, meal: Meal): Html {
-  const { formatAmount, formatKcal } = createPlanFormatter(t, formatter);
+function renderMeal({ t, planFormatter }: DocumentContext, meal: Meal): Html {
+  const { formatAmount, formatKcal } = planFormatter;
   const renderPortion = (portion: FoodPortion, name: string, className: string) =>
     html`<tr class="${className}">
       <td>${name}</td>
       <td class="number">${formatAmount(portion)}</td>
-      <td class="number">${formatKcal(calculateTotals([portion]).kcal)}</td>
+      <td class="number">${formatKcal(calculateKcal([portion]))}</td>
     </tr>`;
   const rows = meal.items.map(item => [
     renderPortion(item, item.foodName, ''),
@@ -21,7 +21,7 @@ function renderMeal({ t, formatter }: DocumentContext, meal: Meal): Html {
   ]);
   return html`<tr class="group">
       <td colspan="2"><strong>${joinCaption(meal.time, meal.name)}</strong></td>
-      <td class="number"><strong>${formatKcal(calculateTotals(meal.items).kcal)}</strong></td>
+      <td class="number"><strong>${formatKcal(calculateKcal(meal.items))}</strong></td>
     </tr>
     ${rows}
     ${
@@ -45,7 +45,7 @@ function describeMacroTargets({ t, formatter }: DocumentContext, { macroTargets 
 
 export function renderPlan(context: DocumentContext, plan: Plan | PlanTemplate): Html {
   const { t, formatter } = context;
-  const { formatKcal, formatMacros } = createPlanFormatter(t, formatter);
+  const { formatKcal, formatMacros } = context.planFormatter;
   const isVersion = 'version' in plan;
   const totals = calculateDayTotals(plan.meals);
   const title = joinCaption(plan.name, isVersion && t('plans.version', { version: plan.version }));
