@@ -10,11 +10,17 @@ import { colors } from './src/constants/theme';
 import { AdaptersContext } from './src/context/AdaptersContext';
 import { FormatterProvider } from './src/context/FormatterContext';
 import { SessionContext } from './src/context/SessionContext';
+import { useSupersededAccountCleanup } from './src/hooks/useSupersededAccountCleanup';
 import { createI18n } from './src/i18n';
 import { matchLanguage } from './src/i18n/languages';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { readLanguage } from './src/storage/preferences';
 import { AccountSession } from './src/sync/accountSession';
+
+function AppContent() {
+  useSupersededAccountCleanup();
+  return <RootNavigator />;
+}
 
 /** The entry point provides `adapters` and the safe-area insets. */
 export function App({ adapters }: { adapters: Adapters }) {
@@ -43,7 +49,7 @@ export function App({ adapters }: { adapters: Adapters }) {
               >
                 <ErrorBoundary>
                   <FeedbackProvider>
-                    <RootNavigator />
+                    <AppContent />
                   </FeedbackProvider>
                 </ErrorBoundary>
               </FormatterProvider>

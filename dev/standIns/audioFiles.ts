@@ -20,7 +20,9 @@ export function writePreviewAudioFile(path: string, milliseconds: number): void 
 export function createPreviewAudioFiles(): AudioFiles {
   return {
     createDirectory: async pathIds => pathIds.join('/'),
-    listFileNames: async pathIds => listKeys(pathIds).map(key => key.split('/').at(-1) ?? ''),
+    listFileNames: async pathIds => [
+      ...new Set(listKeys(pathIds).map(key => key.split('/')[pathIds.length] ?? '')),
+    ],
     async renameFile(pathIds, fileName, newFileName) {
       const key = getKey(...pathIds, fileName);
       const value = localStorage.getItem(key);

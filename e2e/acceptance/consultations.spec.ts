@@ -11,19 +11,34 @@ import {
 } from '../support/consultations';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
+import { damageStoredValue } from '../support/storage';
 
 const ANA = { name: 'Ana Ribeiro', birthDate: '1990-03-15', sex: 'F', heightCm: 170 } as const;
-const SAMPLE_TRANSCRIPT = /^This is a sample transcript/;
+
+async function expectSampleTranscript(phone: Phone) {
+  await expect(phone.getField('Transcript')).toHaveValue(/^This is a sample transcript/);
+}
 
 async function listConsultations(account: ApiSession): Promise<Consultation[]> {
   return (await account.sendRequest<{ items: Consultation[] }>({ url: '/consultations' })).items;
 }
 
-async function launchAndRecord(phone: Phone, account: ApiSession) {
+async function launchAndOpenNewConsultation(phone: Phone, account: ApiSession, controls = {}) {
   await account.saveRecord('patients', ANA);
-  await phone.launch(account);
+  await phone.launch(account, controls);
   await openNewConsultation(phone, ANA.name);
+}
+
+async function launchAndRecord(phone: Phone, account: ApiSession) {
+  await launchAndOpenNewConsultation(phone, account);
   await startRecording(phone);
+}
+
+async function launchAndStallTranscription(phone: Phone, account: ApiSession) {
+  await setTranscriberMode(account, 'stall');
+  await launchAndRecord(phone, account);
+  await phone.tap('Stop');
+  await phone.expectText('Transcribing…');
 }
 
 async function launchAndOpenTranscript(phone: Phone, account: ApiSession, transcript: string) {
@@ -52,7 +67,7 @@ test('check 12: a recording stopped offline waits, fails on a refusal, and Retry
 
   await setTranscriberMode(account, 'work');
   await phone.tap('Retry');
-  await expect(phone.getField('Transcript')).toHaveValue(SAMPLE_TRANSCRIPT);
+  await expectSampleTranscript(phone);
   await expect(phone.getField('Summary')).toHaveValue(/^This is a sample summary/);
   await expect.poll(() => countAudioFiles(phone)).toBe(0);
   expect(await listConsultations(account)).toMatchObject([{ status: 'ready', audioDeleted: true }]);
@@ -62,9 +77,7 @@ test('a recording made offline fails while the whole server refuses, and Retry t
   phone,
   account,
 }) => {
-  await account.saveRecord('patients', ANA);
-  await phone.launch(account);
-  await openNewConsultation(phone, ANA.name);
+  await launchAndOpenNewConsultation(phone, account);
   await phone.setControl('connection', 'offline');
   await startRecording(phone);
   await phone.tap('Stop');
@@ -76,7 +89,7 @@ test('a recording made offline fails while the whole server refuses, and Retry t
 
   await phone.page.unrouteAll();
   await phone.tap('Retry');
-  await expect(phone.getField('Transcript')).toHaveValue(SAMPLE_TRANSCRIPT);
+  await expectSampleTranscript(phone);
 });
 
 test('a refused upload is still failed, with Retry, after a restart', async ({
@@ -92,34 +105,26 @@ test('a refused upload is still failed, with Retry, after a restart', async ({
   await phone.restart();
   await openLatestConsultation(phone, ANA.name);
   await phone.tap('Retry');
-  await expect(phone.getField('Transcript')).toHaveValue(SAMPLE_TRANSCRIPT);
+  await expectSampleTranscript(phone);
 });
 
 test('the screen shows Transcribing… until the transcript arrives', async ({ phone, account }) => {
-  await setTranscriberMode(account, 'stall');
-  await launchAndRecord(phone, account);
-  await phone.tap('Stop');
-  await phone.expectText('Transcribing…');
+  await launchAndStallTranscription(phone, account);
   await setTranscriberMode(account, 'work');
-  await expect(phone.getField('Transcript')).toHaveValue(SAMPLE_TRANSCRIPT);
+  await expectSampleTranscript(phone);
 });
 
 test('a transcript that arrives on another screen is announced', async ({ phone, account }) => {
-  await setTranscriberMode(account, 'stall');
-  await launchAndRecord(phone, account);
-  await phone.tap('Stop');
-  await phone.expectText('Transcribing…');
+  await launchAndStallTranscription(phone, account);
   await phone.tap('Back');
   await setTranscriberMode(account, 'work');
   await phone.expectText('A transcript is ready');
   await phone.tap('Open');
-  await expect(phone.getField('Transcript')).toHaveValue(SAMPLE_TRANSCRIPT);
+  await expectSampleTranscript(phone);
 });
 
 test('the upload names the chosen language', async ({ phone, account }) => {
-  await account.saveRecord('patients', ANA);
-  await phone.launch(account);
-  await openNewConsultation(phone, ANA.name);
+  await launchAndOpenNewConsultation(phone, account);
   await phone.chooseRadio('Português (Brasil)');
   await startRecording(phone);
   await phone.tap('Stop');
@@ -134,7 +139,15 @@ test('a recording cut off by a restart is offered for transcription', async ({
   await phone.restart();
   await phone.tapRow('A recording was interrupted');
   await phone.tap('Transcribe');
-  await expect(phone.getField('Transcript')).toHaveValue(SAMPLE_TRANSCRIPT);
+  await expectSampleTranscript(phone);
+});
+
+test('audio is found again when the list of recordings is damaged', async ({ phone, account }) => {
+  await launchAndRecord(phone, account);
+  await damageStoredValue(phone, account, 'recordings');
+  await phone.restart();
+  await phone.tapRow('A recording was interrupted');
+  await phone.expectText(/of audio was recovered/);
 });
 
 test('a phone call pauses the recording, which resumes in a new segment', async ({
@@ -154,7 +167,7 @@ test('the recording stops by itself at 90 minutes', async ({ phone, account }) =
   await phone.page.clock.install();
   await launchAndRecord(phone, account);
   await phone.page.clock.fastForward('01:31:00');
-  await expect(phone.getField('Transcript')).toHaveValue(SAMPLE_TRANSCRIPT);
+  await expectSampleTranscript(phone);
   await expect.poll(() => listConsultations(account)).toMatchObject([{ durationSec: 5400 }]);
 });
 
@@ -181,9 +194,7 @@ test('a denied microphone is explained, with a link to the settings', async ({
   phone,
   account,
 }) => {
-  await account.saveRecord('patients', ANA);
-  await phone.launch(account, { microphone: 'denied' });
-  await openNewConsultation(phone, ANA.name);
+  await launchAndOpenNewConsultation(phone, account, { microphone: 'denied' });
   await phone.tap('Start recording');
   await phone.tap('Yes, start recording');
   await phone.expectText('Microphone is off');
@@ -195,9 +206,7 @@ test('a patient who declines gets a typed consultation in the history', async ({
   phone,
   account,
 }) => {
-  await account.saveRecord('patients', ANA);
-  await phone.launch(account);
-  await openNewConsultation(phone, ANA.name);
+  await launchAndOpenNewConsultation(phone, account);
   await phone.tap('Start recording');
   await phone.tap('Cancel');
   await phone.tapRow('Type notes instead');

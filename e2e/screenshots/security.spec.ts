@@ -1,5 +1,6 @@
 import { capturePdf, defineScene } from '../support/screenshots';
-import { returnFromBackground, signIn } from '../support/security';
+import { returnFromBackground, signIn, signInToRecreatedAccount } from '../support/security';
+import { damageStoredValue } from '../support/storage';
 
 defineScene('lock', async ({ phone, t, demo, capture }) => {
   await phone.launch(undefined, { unlockPrompt: 'cancelled' });
@@ -56,4 +57,27 @@ defineScene('error-boundary', async ({ phone, t, account, capture }) => {
   await phone.tapRow(patient.name);
   await phone.expectText(t('account.fault.title'));
   await capture('retry');
+});
+
+defineScene('startup-error', async ({ phone, t, account, capture }) => {
+  await phone.launch(account);
+  await phone.expectText(account.credentials.user.name);
+  await phone.setControl('connection', 'offline');
+  await damageStoredValue(phone, account, 'queue');
+  await phone.restart();
+  await phone.expectText(t('errors.startupTitle'));
+  await capture('retry');
+  await phone.tap(t('lock.repair.action'));
+  await phone.expectText(t('lock.repair.queue.title'));
+  await capture('queue');
+  await phone.tap(t('common.cancel'));
+  await phone.setControl('storage', 'unreadable');
+  await phone.tap(t('lock.repair.action'));
+  await phone.expectText(t('lock.repair.store.title'));
+  await capture('store');
+});
+
+defineScene('superseded-account', async ({ phone, account, capture }) => {
+  await signInToRecreatedAccount(phone, account);
+  await capture('offer');
 });

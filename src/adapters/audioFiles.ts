@@ -16,7 +16,7 @@ export type UploadPart = Blob | { uri: string; name: string; type: string };
 export interface AudioFiles {
   /** Creates the directory, excluded from backup, and resolves to its absolute path. */
   createDirectory(pathIds: string[]): Promise<string>;
-  /** In no order. Empty when the directory does not exist. */
+  /** Files and subdirectories, in no order. Empty when the directory does not exist. */
   listFileNames(pathIds: string[]): Promise<string[]>;
   renameFile(pathIds: string[], fileName: string, newFileName: string): Promise<void>;
   /** The decodable milliseconds of a file that the recorder did not finalize. */

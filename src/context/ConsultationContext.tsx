@@ -2,11 +2,14 @@ import {
   createContext,
   use,
   useEffect,
+  useEffectEvent,
   useMemo,
   useSyncExternalStore,
   type ReactNode,
 } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useTranscriptionToasts } from '../hooks/useTranscriptionToasts';
+import { matchLanguage } from '../i18n/languages';
 import { RecordingManager } from '../sync/recordingManager';
 import { useAdapters } from './AdaptersContext';
 import { useSyncClient, useWorkspace } from './SessionContext';
@@ -17,6 +20,7 @@ export const ConsultationContext = createContext<RecordingManager | null>(null);
 
 /** Recording and uploading run while this is mounted, whichever screen is open. */
 export function ConsultationProvider({ children }: { children: ReactNode }) {
+  const { i18n } = useTranslation();
   const adapters = useAdapters();
   const sync = useSyncClient();
   const { api, store, user } = useWorkspace();
@@ -25,8 +29,14 @@ export function ConsultationProvider({ children }: { children: ReactNode }) {
     [adapters, api, store, sync, user.id],
   );
 
+  const recoverUnlistedAudio = useEffectEvent(async () => {
+    const recordings = await manager.segmentFiles.findRecordings(matchLanguage(i18n.language));
+    await manager.recordings.addMissingRecordings(recordings);
+  });
   useEffect(() => {
     manager.start();
+    // After a storage error, the next launch looks again.
+    recoverUnlistedAudio().catch(() => undefined);
     return () => void manager.stop();
   }, [manager]);
   useTranscriptionToasts(manager);

@@ -3,12 +3,13 @@ import type { EncryptedStore } from './encryptedStore';
 
 const getPrefix = (patientId: string) => `drafts/${patientId}/`;
 
+/** Undefined when there is none, or it cannot be decrypted. */
 export function readDraft<Draft>(
   store: EncryptedStore,
   patientId: string,
   name: string,
 ): Promise<Draft | undefined> {
-  return store.readValue<Draft>(getPrefix(patientId) + name);
+  return store.readValueIfIntact<Draft>(getPrefix(patientId) + name);
 }
 
 export function writeDraft(

@@ -37,6 +37,13 @@ export class EncryptedStore {
     return (await this.readValues<Value>([key])).get(key);
   }
 
+  /** Undefined also when the value cannot be decrypted, for data that the app can do without. */
+  readValueIfIntact<Value>(key: string): Promise<Value | undefined> {
+    return this.readValue<Value>(key).catch(error =>
+      error instanceof UnreadableValueError ? undefined : Promise.reject(error),
+    );
+  }
+
   /** The result lacks the keys that have no value. */
   async readValues<Value>(keys: string[]): Promise<Map<string, Value>> {
     const values = new Map<string, Value>();

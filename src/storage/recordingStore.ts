@@ -24,6 +24,14 @@ export class RecordingStore {
     return this.editRecordings(recordings => [...recordings, recording]);
   }
 
+  /** Adds those of `candidates` that are not listed, as after a failed write or a storage repair. */
+  async addMissingRecordings(candidates: Recording[]): Promise<void> {
+    const listedIds = new Set((await this.listRecordings()).map(item => item.consultationId));
+    for (const recording of candidates.filter(item => !listedIds.has(item.consultationId))) {
+      await this.addRecording(recording);
+    }
+  }
+
   /** Does nothing if the recording was removed. */
   setStage(
     consultationId: string,
@@ -46,7 +54,7 @@ export class RecordingStore {
   private async loadRecordings(): Promise<Recording[]> {
     let { recordings } = this.state.getState();
     if (!recordings) {
-      recordings = (await this.store.readValue<Recording[]>(RECORDINGS_KEY)) ?? [];
+      recordings = (await this.store.readValueIfIntact<Recording[]>(RECORDINGS_KEY)) ?? [];
       this.state.setState({ recordings });
     }
     return recordings;

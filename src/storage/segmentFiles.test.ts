@@ -30,3 +30,8 @@ test('a new segment never overwrites an unfinalized one', async () => {
   const { path } = await createSegmentFiles(['1.open.m4a']).allocateSegment(RECORDING, 'm4a');
   expect(path).toBe('user/patient/consultation/2.open.m4a');
 });
+
+test('a directory of several segments is found as one open recording', async () => {
+  const segmentFiles = createSegmentFiles(['1.500.aac', '2.open.aac']);
+  expect(await segmentFiles.findRecordings('en')).toEqual([RECORDING]);
+});

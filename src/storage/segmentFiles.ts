@@ -6,6 +6,7 @@
 import type { AudioFiles, UploadPart } from '../adapters/audioFiles';
 import type { Recording } from '../domain/recording';
 import { Mutex } from '../helpers/mutex';
+import type { Language } from '../i18n/languages';
 
 const OPEN_MARKER = 'open';
 const FILE_NAME_PATTERN = /^(\d+)\.(open|\d+)\.\w+$/;
@@ -66,6 +67,17 @@ export class SegmentFiles {
     return (await this.listSegments(recording))
       .filter(({ milliseconds }) => milliseconds !== null)
       .map(({ fileName }) => this.audioFiles.getUploadPart(this.getPathIds(recording), fileName));
+  }
+
+  /** An open recording for each directory on disk, which does not hold its spoken language. */
+  async findRecordings(language: Language): Promise<Recording[]> {
+    const recordings: Recording[] = [];
+    for (const patientId of await this.audioFiles.listFileNames([this.userId])) {
+      for (const consultationId of await this.audioFiles.listFileNames([this.userId, patientId])) {
+        recordings.push({ consultationId, patientId, language, stage: 'open', failure: null });
+      }
+    }
+    return recordings;
   }
 
   removeSegments(recording: Recording): Promise<void> {

@@ -4,6 +4,8 @@ import { EncryptedStore } from './encryptedStore';
 
 const FORMAT_VERSION = '1';
 const FORMAT_VERSION_KEY = 'format-version';
+/** Its keys are the user ids that have a database, which AsyncStorage cannot list. */
+const USER_INDEX_DATABASE_NAME = 'users';
 
 type StorageAdapters = Pick<Adapters, 'cipher' | 'openDatabase' | 'secrets'>;
 
@@ -35,4 +37,13 @@ export async function openUserStore(
 export async function eraseUserStore(adapters: StorageAdapters, userId: string): Promise<void> {
   await adapters.secrets.removeSecret(getSecretName(userId));
   await adapters.openDatabase(getDatabaseName(userId)).clear();
+  await adapters.openDatabase(USER_INDEX_DATABASE_NAME).removeMany([userId]);
+}
+
+export function registerUserStore(adapters: StorageAdapters, userId: string): Promise<void> {
+  return adapters.openDatabase(USER_INDEX_DATABASE_NAME).setMany({ [userId]: 'true' });
+}
+
+export function listUserIds(adapters: StorageAdapters): Promise<string[]> {
+  return adapters.openDatabase(USER_INDEX_DATABASE_NAME).getAllKeys();
 }

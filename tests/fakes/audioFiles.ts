@@ -10,7 +10,9 @@ export function createFakeAudioFiles() {
 
   const audioFiles: AudioFiles = {
     createDirectory: async pathIds => getPath(...pathIds),
-    listFileNames: async pathIds => listPaths(pathIds).map(path => path.split('/').at(-1) ?? ''),
+    listFileNames: async pathIds => [
+      ...new Set(listPaths(pathIds).map(path => path.split('/')[pathIds.length] ?? '')),
+    ],
     async renameFile(pathIds, fileName, newFileName) {
       const path = getPath(...pathIds, fileName);
       const milliseconds = files.get(path);

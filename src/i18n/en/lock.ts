@@ -13,4 +13,40 @@ export const lock = {
   wrongPassword_other: 'Wrong password. {{count}} attempts left before you are signed out.',
   signOutMessage:
     'You need a connection to sign in again. Saved changes wait on this phone; an open form is lost.',
+  repair: {
+    title: 'Still not opening?',
+    message: 'Alecrim can find what is damaged. It asks before it removes anything.',
+    action: 'Check and repair',
+    credentials: {
+      title: 'Sign in again?',
+      message:
+        'Your saved sign-in cannot be read. Your records and unsent changes stay on this phone.',
+      confirm: 'Sign in again',
+    },
+    replica: {
+      title: 'Download your records again?',
+      message: 'This phone’s copy is damaged. Your unsent changes, drafts and recordings are kept.',
+      confirm: 'Download again',
+    },
+    queue: {
+      title: 'Discard unsent changes?',
+      message:
+        'They are damaged and cannot be sent. You lose what you saved or recorded since the last sync. Everything else is kept.',
+      confirm: 'Discard and open',
+    },
+    store: {
+      title: 'Erase this phone’s copy?',
+      message:
+        'It cannot be read. Your records download again from the server. You lose drafts and what you saved or recorded since the last sync.',
+      confirm: 'Erase and download',
+    },
+  },
+  supersededAccount: {
+    title: 'Erase your earlier account’s data?',
+    message:
+      'This phone still holds data of an account with this e-mail that is no longer on the server. It cannot be opened unless that account is restored from a backup.',
+    erase: 'Erase',
+    keep: 'Keep it',
+    done: 'Earlier data erased',
+  },
 };
