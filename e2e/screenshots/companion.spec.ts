@@ -1,5 +1,8 @@
+import { signUpThroughApi } from '../../dev/seed/apiSession';
+import { MILLISECONDS_PER_DAY } from '../../src/helpers/calendar';
 import { buildPatient } from '../../tests/builders';
 import { linkPatientAccount, signUpAsPatient, startSharing } from '../support/companion';
+import { createEmail, getApiUrl, PASSWORD } from '../support/fixtures';
 import { signIn } from '../support/security';
 import { defineScene } from '../support/screenshots';
 
@@ -77,6 +80,33 @@ defineScene('companion-states', async ({ phone, t, account, capture }) => {
     await phone.setControl('lifecycle', 'active');
     await capture(permission);
   }
+});
+
+defineScene('companion-long-names', async ({ phone, t, capture }) => {
+  const nutritionist = await signUpThroughApi(getApiUrl(), {
+    name: 'Maria Eduarda de Vasconcelos Albuquerque Monteiro dos Santos',
+    email: createEmail(),
+    password: PASSWORD,
+  });
+  const name = 'Maria Ângela de Albuquerque Cavalcanti Figueiredo dos Santos';
+  const patient = await nutritionist.saveRecord('patients', buildPatient({ name }));
+  for (const [index, type] of (['first', 'online', 'return'] as const).entries()) {
+    const start = new Date(Date.now() + (1 + 7 * index) * MILLISECONDS_PER_DAY).toISOString();
+    const fields = { patientId: patient.id, start, type, durationMin: 45, price: 0 };
+    await nutritionist.saveRecord('appointments', fields);
+  }
+  await phone.launch(await linkPatientAccount(nutritionist, patient));
+  await phone.expectText(t('companion.plan.emptyTitle'));
+  await phone.setControl('connection', 'offline');
+  await capture('today-offline');
+  await phone.tap(/Maria Eduarda/);
+  await phone.page.route('**/companion/snapshot', route => route.fulfill({ status: 503 }));
+  await phone.setControl('connection', 'online');
+  await phone.expectText(t('sync.problem.server'));
+  await capture('appointments-error');
+  await phone.tap(t('common.back'));
+  await phone.openTab(t('companion.tabs.account'));
+  await capture('account');
 });
 
 defineScene('companion-sign-up', async ({ phone, t, capture }) => {

@@ -101,6 +101,16 @@ defineScene('consultation-edit', async ({ phone, t, demo, capture }) => {
   await capture('search');
 });
 
+defineScene('consultation-long-name', async ({ phone, t, demo, capture }) => {
+  await phone.launch(demo.api);
+  await openNewConsultation(phone, 'Maria');
+  await phone.setControl('connection', 'offline');
+  await capture('start-offline');
+  await startRecording(phone);
+  await phone.tap(t('common.back'));
+  await capture('bar');
+});
+
 defineScene('consultation-first', async ({ phone, t, demo, capture }) => {
   const startedAt = new Date().toISOString();
   const patientId = demo.patients.felipe.id;

@@ -45,6 +45,16 @@ test('search ignores case and accents', () => {
   ]);
 });
 
+test('an excerpt holds only whole words', () => {
+  const filler = 'breakfasts '.repeat(10);
+  expect(searchTranscript([`${filler}eggs ${filler}`], 'eggs')).toMatchObject([
+    {
+      before: expect.stringMatching(/^(breakfasts )+$/),
+      after: expect.stringMatching(/^( breakfasts)+$/),
+    },
+  ]);
+});
+
 test('a blank query matches nothing', () => {
   expect(searchTranscript(['two eggs'], ' ')).toEqual([]);
 });

@@ -47,6 +47,20 @@ export interface TranscriptMatch {
   after: string;
 }
 
+/** Starts at a word boundary. */
+function getContextBefore(text: string, index: number): string {
+  const start = Math.max(index - EXCERPT_CONTEXT_LENGTH, 0);
+  const context = text.slice(start, index);
+  return start > 0 ? context.replace(/^\S* /, '') : context;
+}
+
+/** Ends at a word boundary. */
+function getContextAfter(text: string, index: number): string {
+  const end = index + EXCERPT_CONTEXT_LENGTH;
+  const context = text.slice(index, end);
+  return end < text.length ? context.replace(/ \S*$/, '') : context;
+}
+
 /** The first occurrence of `query` on each page, ignoring case and accents. */
 export function searchTranscript(pages: readonly string[], query: string): TranscriptMatch[] {
   const normalizedQuery = normalizeText(query.trim());
@@ -63,9 +77,9 @@ export function searchTranscript(pages: readonly string[], query: string): Trans
     const end = start + normalizedQuery.length;
     return {
       pageIndex,
-      before: text.slice(Math.max(start - EXCERPT_CONTEXT_LENGTH, 0), start),
+      before: getContextBefore(text, start),
       match: text.slice(start, end),
-      after: text.slice(end, end + EXCERPT_CONTEXT_LENGTH),
+      after: getContextAfter(text, end),
     };
   });
 }

@@ -8,6 +8,7 @@ import { ConsultationContext, useRecordingManager } from '../../context/Consulta
 import type { ActiveRecording, Recording } from '../../domain/recording';
 import { joinCaption } from '../../helpers/text';
 import { useAction } from '../../hooks/useAction';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import {
   useActiveRecording,
   useElapsedTime,
@@ -34,6 +35,7 @@ function ActiveRecordingBar({ active, onOpen }: { active: ActiveRecording; onOpe
   const { session } = useRecordingManager();
   const notification = useRecordingNotification();
   const name = useRecord('patients', active.recording.patientId)?.name ?? '';
+  const hasLargeText = useHasLargeText();
   const isPaused = active.pauseReason !== null;
   const toggle = useAction(() =>
     isPaused ? session.startRecording(active.recording, notification) : session.pauseRecording(),
@@ -55,7 +57,7 @@ function ActiveRecordingBar({ active, onOpen }: { active: ActiveRecording; onOpe
           />
         </View>
         <AppText variant="label" color={tone} numberOfLines={1} style={styles.text}>
-          {joinCaption(status, name)}
+          {joinCaption(status, !hasLargeText && name)}
         </AppText>
         <ElapsedTime color={tone} />
       </Touchable>

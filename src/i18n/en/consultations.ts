@@ -114,8 +114,6 @@ export const consultations = {
   },
   brief: {
     title: 'Since last visit',
-    empty: 'Nothing to compare yet',
-    emptyCaption: 'The last summary and the weight change will show here.',
     lastSummary: 'Last summary',
     weightDown: 'Weight down {{amount}}\u00a0kg',
     weightUp: 'Weight up {{amount}}\u00a0kg',

@@ -19,7 +19,7 @@ export const companion: typeof en.companion = {
     since: 'desde {{date}}',
     starts: 'começa em {{date}}',
     emptyTitle: 'Ainda sem plano',
-    emptyMessage: 'Ele aparece aqui assim que {{name}} salvar.',
+    emptyMessage: 'Suas refeições aparecem aqui assim que {{name}} salvar seu plano.',
   },
   appointments: {
     title: 'Próximas consultas',
@@ -42,7 +42,7 @@ export const companion: typeof en.companion = {
       notStarted:
         'Deixe {{name}} ver o gasto ativo que seu relógio registra todo dia no {{store}}.',
       noWatchData:
-        'Nada de um relógio nos últimos 14 dias. Use-o e confira se o app dele envia o gasto ativo ao {{store}}.',
+        'Não há dados de relógio nos últimos 14 dias. Use o seu e confira se o app dele envia o gasto ativo ao {{store}}.',
       denied: 'O Alecrim não tem permissão para ler o gasto ativo. Permita no {{store}} e volte.',
       deniedOrEmpty:
         'Ou o Alecrim não tem permissão para ler o gasto ativo, ou não há dados dos últimos 14 dias. No {{store}}, toque na sua foto, Apps, Alecrim e permita Energia Ativa. Depois confira se o relógio está registrando.',
@@ -82,11 +82,11 @@ export const companion: typeof en.companion = {
   },
   account: { nutritionist: 'Quem acompanha você', security: 'Segurança' },
   leave: {
-    action: 'Deixar o consultório',
-    title: 'Deixar o consultório?',
+    action: 'Encerrar acompanhamento',
+    title: 'Encerrar o acompanhamento?',
     message:
       'Você deixa de ver seu plano e de compartilhar a atividade. {{name}} mantém seu prontuário, e para voltar é preciso um novo convite.',
-    confirm: 'Deixar',
-    done: 'Você deixou o consultório',
+    confirm: 'Encerrar',
+    done: 'Acompanhamento encerrado',
   },
 };

@@ -22,7 +22,7 @@ export const consultations: typeof en.consultations = {
     record: 'Iniciar gravação',
     language: 'Idioma da conversa',
     type: 'Digitar anotações',
-    typeCaption: 'Sem gravar, sem pedir consentimento',
+    typeCaption: 'Sem gravação de áudio',
     continueDraft: 'Continuar suas anotações',
     continueDraftCaption: 'Ainda não foram salvas',
     existing: 'Este agendamento já tem uma consulta',
@@ -45,7 +45,7 @@ export const consultations: typeof en.consultations = {
     body: 'Toque para voltar ao Alecrim',
   },
   recorder: {
-    limit: 'Para sozinha em {{time}}',
+    limit: 'Encerra automaticamente em {{time}}',
     limitReached: 'A gravação parou no limite de {{minutes}} minutos.',
     pause: 'Pausar',
     paused: 'Pausada',
@@ -54,7 +54,8 @@ export const consultations: typeof en.consultations = {
     pauseReason: {
       user: 'As pausas não contam para o limite',
       interruption: 'Uma ligação ou outro app usou o microfone. O que você gravou está salvo.',
-      error: 'O microfone não iniciou. Encerre a ligação, confira o espaço livre e retome.',
+      error:
+        'O microfone não iniciou. Se estiver em uma ligação, encerre-a; confira o espaço livre e retome.',
     },
   },
   bar: {
@@ -121,8 +122,6 @@ export const consultations: typeof en.consultations = {
   },
   brief: {
     title: 'Desde a última consulta',
-    empty: 'Ainda não há o que comparar',
-    emptyCaption: 'O último resumo e a variação de peso aparecerão aqui.',
     lastSummary: 'Último resumo',
     weightDown: 'Perdeu {{amount}}\u00a0kg',
     weightUp: 'Ganhou {{amount}}\u00a0kg',
@@ -153,7 +152,7 @@ export const consultations: typeof en.consultations = {
   deletion: {
     action: 'Excluir consulta',
     title: 'Excluir esta consulta?',
-    message: 'O áudio, a transcrição e o resumo serão apagados para sempre.',
+    message: 'O áudio, a transcrição e o resumo serão apagados definitivamente.',
     done: 'Consulta excluída',
   },
 };

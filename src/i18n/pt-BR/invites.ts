@@ -35,5 +35,5 @@ export const invites: typeof en.invites = {
     length: 'Digite os {{count}} caracteres do código',
     invalid: 'Convite inválido ou expirado',
   },
-  redeem: { open: 'Digitar código', title: 'Entrar em um consultório', submit: 'Entrar' },
+  redeem: { open: 'Digitar código', title: 'Usar um convite', submit: 'Confirmar' },
 };

@@ -89,6 +89,9 @@ function BriefRows({ patient, consultation }: Props) {
   const previous = findPreviousConsultation(consultations, consultation);
   const lastVisitDate = previous && toWallClock(previous.startedAt, timeZone).date;
   const weightChange = calculateWeightChange(assessments, lastVisitDate);
+  if (!previous && !weightChange && !patient.linkedUserId) {
+    return null;
+  }
   return (
     <>
       <SectionTitle
@@ -96,13 +99,6 @@ function BriefRows({ patient, consultation }: Props) {
         detail={lastVisitDate && formatDate(lastVisitDate)}
       />
       <RowGroup>
-        {!previous && !weightChange && (
-          <ListRow
-            leading={<IconDisc icon="sprout-outline" />}
-            title={t('consultations.brief.empty')}
-            caption={t('consultations.brief.emptyCaption')}
-          />
-        )}
         {weightChange && <WeightChangeRow change={weightChange} />}
         <AdherenceBriefRow patient={patient} />
         {previous && <LastSummaryRow consultation={previous} />}

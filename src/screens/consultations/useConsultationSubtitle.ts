@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../context/FormatterContext';
 import { toWallClock } from '../../helpers/calendar';
 import { getFirstName, joinCaption } from '../../helpers/text';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { Consultation, Patient } from '../../types/records';
 
 /** The subtitle is one line, and a longer name would push the time out of it. */
@@ -11,7 +12,8 @@ const MAXIMUM_NAME_LENGTH = 18;
 export function useConsultationSubtitle(patient: Patient, consultation?: Consultation): string {
   const { t } = useTranslation();
   const { formatDayAndTime, formatTime, timeZone, today } = useFormatter();
-  if (!consultation) {
+  const hasLargeText = useHasLargeText();
+  if (!consultation || hasLargeText) {
     return patient.name;
   }
   const { consentedAt, startedAt, status } = consultation;

@@ -78,7 +78,7 @@ export function InviteCard({ patient }: { patient: Patient }) {
       )}
       {invite.status === 'linked' ? (
         <Button
-          variant="dangerOutline"
+          variant="text"
           icon="link-variant-off"
           label={t('invites.unlink.action')}
           isBusy={unlinking.isRunning}

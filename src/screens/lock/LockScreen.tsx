@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
 import { colors, spacing } from '../../constants/theme';
 import { useAccountSession } from '../../context/SessionContext';
 import { useAction } from '../../hooks/useAction';
@@ -39,7 +38,7 @@ function PanelHeading({ title, message }: { title: string; message: string }) {
       <AppText variant="title" role="heading">
         {title}
       </AppText>
-      <AppText color="secondaryText" style={styles.message}>
+      <AppText color="secondaryText" aria-live="polite" style={styles.message}>
         {message}
       </AppText>
     </>
@@ -88,12 +87,10 @@ function UnlockPanel({ controller, refusal }: Props) {
   }
   return (
     <>
-      <PanelHeading title={t('lock.title')} message={t('lock.message')} />
-      {refusal === 'failed' && (
-        <Notice tone="warning" icon="alert-outline">
-          {t('lock.promptFailed')}
-        </Notice>
-      )}
+      <PanelHeading
+        title={t('lock.title')}
+        message={t(refusal === 'failed' ? 'lock.promptFailed' : 'lock.message')}
+      />
       <Button
         label={t('lock.unlock')}
         icon="lock-open-variant-outline"
