@@ -1,6 +1,5 @@
-import Big from 'big.js';
 import { addDays } from '../helpers/calendar';
-import { roundHalfUp, sumDecimals } from '../helpers/decimal';
+import { divideHalfUp, roundHalfUp, sumDecimals } from '../helpers/decimal';
 import { sortByName } from '../helpers/text';
 import type { ActivityDay, CalendarDate, Instant, Patient, Plan } from '../types/records';
 import { sortPlanVersions } from './planVersions';
@@ -95,7 +94,7 @@ export function buildAdherenceDays(
 }
 
 export function calculateAverageKcal(values: readonly number[]): number | null {
-  return values.length > 0 ? roundHalfUp(sumDecimals(values).div(values.length)) : null;
+  return values.length > 0 ? divideHalfUp(sumDecimals(values), values.length) : null;
 }
 
 function countDays(days: readonly AdherenceDay[], status: AdherenceStatus): number {
@@ -108,8 +107,7 @@ export function summarizeAdherence(days: readonly AdherenceDay[]): AdherenceSumm
   return {
     ratedDayCount,
     onTargetDayCount,
-    ratePercent:
-      ratedDayCount > 0 ? roundHalfUp(new Big(onTargetDayCount * 100).div(ratedDayCount)) : null,
+    ratePercent: ratedDayCount > 0 ? divideHalfUp(onTargetDayCount * 100, ratedDayCount) : null,
     averageKcal: calculateAverageKcal(days.flatMap(day => day.activeKcal ?? [])),
   };
 }

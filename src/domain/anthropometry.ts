@@ -1,6 +1,6 @@
 /** Body indices and their classes. Classify the rounded index, so that figure and label agree. */
 import Big from 'big.js';
-import { roundHalfUp } from '../helpers/decimal';
+import { divideHalfUp } from '../helpers/decimal';
 import type { Patient } from '../types/records';
 
 /** The sexes for which coefficients and cut-offs are published. */
@@ -44,12 +44,12 @@ const RISK_CUTOFFS = {
 
 /** In kg/m², with one decimal. */
 export function calculateBmi({ weightKg, heightCm }: { weightKg: number; heightCm: number }) {
-  return roundHalfUp(new Big(weightKg).div(new Big(heightCm).div(100).pow(2)), 1);
+  return divideHalfUp(weightKg, new Big(heightCm).times(0.01).pow(2), 1);
 }
 
 /** With two decimals. */
 export function calculateWaistHipRatio(waistCm: number, hipCm: number): number {
-  return roundHalfUp(new Big(waistCm).div(hipCm), 2);
+  return divideHalfUp(waistCm, hipCm, 2);
 }
 
 export function classifyWhoBmi(bmi: number): BmiClass {
@@ -90,5 +90,5 @@ export function classifyWaistHipRisk(ratio: number, sex: ReferenceSex): Metaboli
 
 /** With one decimal. */
 export function calculateLeanMass(weightKg: number, bodyFatPct: number): number {
-  return roundHalfUp(new Big(100).minus(bodyFatPct).times(weightKg).div(100), 1);
+  return divideHalfUp(new Big(100).minus(bodyFatPct).times(weightKg), 100, 1);
 }

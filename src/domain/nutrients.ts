@@ -1,6 +1,6 @@
 /** Sums are exact decimals and are rounded once, half up, for display. */
 import Big from 'big.js';
-import { roundHalfUp, sumDecimals } from '../helpers/decimal';
+import { divideHalfUp, roundHalfUp, sumDecimals } from '../helpers/decimal';
 import type { FoodPortion } from '../types/records';
 
 export const MACROS = ['protein', 'carb', 'fat'] as const;
@@ -54,7 +54,7 @@ function roundSums(sums: ExactSums): NutrientTotals {
     kcal: roundHalfUp(sums.kcal),
     ...mapMacros(macro => roundHalfUp(sums[macro], 1)),
     energyShares: mapMacros(macro =>
-      macroEnergy.eq(0) ? 0 : roundHalfUp(energy[macro].times(100).div(macroEnergy)),
+      macroEnergy.eq(0) ? 0 : divideHalfUp(energy[macro].times(100), macroEnergy),
     ),
   };
 }
@@ -63,7 +63,7 @@ export function calculateTotals(portions: readonly Portion[]): NutrientTotals {
   return roundSums(sumPortions(portions));
 }
 
-/** The energy of `calculateTotals`, without the slow divisions of its shares. */
+/** The energy of `calculateTotals`, without the cost of its shares. */
 export function calculateKcal(portions: readonly Portion[]): number {
   return roundHalfUp(sumDecimals(portions.map(portion => sumPortion(portion).kcal)));
 }

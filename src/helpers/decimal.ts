@@ -8,3 +8,15 @@ export function roundHalfUp(value: Big | number, fractionDigits = 0): number {
 export function sumDecimals(values: readonly (Big | number)[]): Big {
   return values.reduce<Big>((sum, value) => sum.plus(value), new Big(0));
 }
+
+const Quotient = Big();
+
+/** Calculates only `fractionDigits` decimals, where `div` calculates 20 and is many times slower. */
+export function divideHalfUp(
+  dividend: Big | number,
+  divisor: Big | number,
+  fractionDigits = 0,
+): number {
+  Quotient.DP = fractionDigits;
+  return new Quotient(dividend).div(divisor).toNumber();
+}
