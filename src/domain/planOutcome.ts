@@ -1,10 +1,10 @@
 /** What a plan version changed, and what was measured while it was in force. */
 import Big from 'big.js';
 import { addDays, countDaysBetween } from '../helpers/calendar';
-import { roundHalfUp } from '../helpers/decimal';
 import type { ActivityDay, Assessment, CalendarDate, Plan } from '../types/records';
 import { calculateAverageKcal } from './adherence';
 import { sortAssessments } from './assessmentOrder';
+import { calculateMeasureChange } from './bodyMeasures';
 import { calculateDayTotals } from './nutrients';
 
 const MINIMUM_ACTIVITY_DAY_COUNT = 3;
@@ -127,6 +127,6 @@ export function findWeightChange(
   if (!first || !last || first.date === last.date) {
     return null;
   }
-  const changeKg = roundHalfUp(new Big(last.weightKg).minus(first.weightKg), 1);
+  const changeKg = calculateMeasureChange(first.weightKg, last.weightKg);
   return { changeKg, fromDate: first.date, toDate: last.date };
 }

@@ -19,6 +19,14 @@ test('with no last visit, the two latest assessments are compared', () => {
   expect(calculateWeightChange(ASSESSMENTS, undefined)?.differenceKg).toBe(-0.4);
 });
 
+test('the change is that of the displayed weights, 73.1 and 72.0', () => {
+  const assessments = [
+    buildAssessment({ date: '2026-12-07', weightKg: 73.05 }),
+    buildAssessment({ date: '2027-01-04', weightKg: 72.04 }),
+  ];
+  expect(calculateWeightChange(assessments, undefined)?.differenceKg).toBe(-1.1);
+});
+
 test('one assessment gives no weight change', () => {
   expect(calculateWeightChange(ASSESSMENTS.slice(0, 1), '2026-12-07')).toBeNull();
 });

@@ -1,8 +1,7 @@
-import Big from 'big.js';
-import { roundHalfUp } from '../helpers/decimal';
 import { compareText } from '../helpers/text';
 import type { Assessment, CalendarDate, Consultation } from '../types/records';
 import { sortAssessments } from './assessmentOrder';
+import { calculateMeasureChange } from './bodyMeasures';
 
 /** The latest consultation with a summary that started before `current`, or of all without it. */
 export function findPreviousConsultation(
@@ -36,6 +35,6 @@ export function calculateWeightChange(
   if (!latest || !baseline) {
     return null;
   }
-  const differenceKg = roundHalfUp(new Big(latest.weightKg).minus(baseline.weightKg), 1);
+  const differenceKg = calculateMeasureChange(baseline.weightKg, latest.weightKg);
   return { baseline, latest, differenceKg };
 }
