@@ -1,4 +1,5 @@
 import type { ApiSession } from '../../dev/seed/apiSession';
+import { buildSkinfolds } from '../../src/domain/skinfolds';
 import type { Assessment, Patient } from '../../src/types/records';
 import { createEmail, expect, PASSWORD, test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
@@ -27,7 +28,7 @@ async function openAna(
 
 async function chooseProtocol(phone: Phone, protocol: string) {
   await phone.tapRow('Protocol, ');
-  await phone.tap(protocol);
+  await phone.tapRow(protocol);
   await expect(phone.getButton(`Protocol, ${protocol}`)).toBeVisible();
 }
 
@@ -119,6 +120,28 @@ test('a later change of height leaves an earlier BMI as it was', async ({ phone,
   await phone.expectText('17.8');
 });
 
+test('a newly measured height starts the next assessment', async ({ phone, account }) => {
+  await openAna(phone, account, [{ weightKg: 30 }], { heightCm: 130 });
+  await phone.tap('Assess');
+  await phone.fillFields({ Weight: '34', Height: '138' });
+  await phone.tap('Save assessment');
+  await phone.tap('Assess');
+  await expect(phone.getField('Height')).toHaveValue('138');
+});
+
+test('the height of an earlier assessment does not become the patient’s', async ({
+  phone,
+  account,
+}) => {
+  await openAna(phone, account, [{ weightKg: 30 }], { heightCm: 130 });
+  await phone.tap('Assess');
+  await phone.pickDateOrTime('Date', '2024-01-08');
+  await phone.fillFields({ Weight: '26', Height: '122' });
+  await phone.tap('Save assessment');
+  await phone.tap('Assess');
+  await expect(phone.getField('Height')).toHaveValue('130');
+});
+
 test('the waist-hip ratio appears once both measures are typed', async ({ phone, account }) => {
   await openAna(phone, account);
   await phone.tap('Assess');
@@ -172,6 +195,18 @@ test('skinfolds replace a typed body fat only on request', async ({ phone, accou
   await expect(phone.getField('Body fat')).toHaveValue('30');
   await phone.tap('Use this body fat');
   await expect(phone.getField('Body fat')).toHaveValue('24.4');
+});
+
+test('the coefficients can be changed after the patient’s sex was corrected', async ({
+  phone,
+  account,
+}) => {
+  const skinfolds = buildSkinfolds('durninWomersley', 'M', () => 20);
+  await openAna(phone, account, [{ skinfolds, bodyFatPct: 26.6 }]);
+  await phone.openTab('History');
+  await phone.tapRow('Assessment');
+  await phone.chooseRadio('Female');
+  await expect(phone.getField('Body fat')).toHaveValue('34.3');
 });
 
 test('a skinfold out of range is explained', async ({ phone, account }) => {

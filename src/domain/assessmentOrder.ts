@@ -26,3 +26,13 @@ export function listEarlierAssessments(
       (other.date < date || (other.date === date && wasCreatedEarlier(other))),
   );
 }
+
+/** Whether an assessment dated `date` is the patient's latest. `edited` is null for a new one. */
+export function isLatestAssessment(
+  assessments: readonly Assessment[],
+  date: CalendarDate,
+  edited: Assessment | null,
+): boolean {
+  const others = assessments.filter(other => other.id !== edited?.id);
+  return listEarlierAssessments(others, date, edited).length === others.length;
+}

@@ -14,6 +14,21 @@ test.each([
   });
 });
 
+test.each([
+  ['F', 19, 1.0193],
+  ['F', 20, 1.0165],
+  ['F', 30, 1.0159],
+  ['F', 40, 1.0109],
+  ['F', 50, 1.0049],
+  ['M', 19, 1.036],
+  ['M', 20, 1.0367],
+  ['M', 30, 1.0334],
+  ['M', 40, 1.022],
+  ['M', 50, 1.0157],
+] as const)('Durnin-Womersley for %s at %d gives 100 mm a density of %d', (sex, age, expected) => {
+  expect(durninWomersley[sex].calculateDensity(100, age)).toBeCloseTo(expected, 6);
+});
+
 test('a missing site gives no estimate', () => {
   const estimate = estimateBodyFat(jacksonPollock3.F, 30, site => (site === 'thighMm' ? null : 20));
   expect(estimate).toEqual({ status: 'incomplete' });

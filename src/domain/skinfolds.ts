@@ -51,15 +51,22 @@ function createJacksonPollockCurve(a: number, b: number, c: number, d: number): 
   };
 }
 
-/** Density = c − m·log₁₀(sum), with a pair for each age band. The oldest band is open-ended. */
-function createDurninWomersleyCurve(
-  bands: readonly { belowAge: number; c: number; m: number }[],
-  oldestBand: { c: number; m: number },
-): EquationCurve {
+/** The coefficients of each age band, youngest first. */
+const DURNIN_WOMERSLEY_BANDS = [
+  { belowAge: 20, F: { c: 1.1549, m: 0.0678 }, M: { c: 1.162, m: 0.063 } },
+  { belowAge: 30, F: { c: 1.1599, m: 0.0717 }, M: { c: 1.1631, m: 0.0632 } },
+  { belowAge: 40, F: { c: 1.1423, m: 0.0632 }, M: { c: 1.1422, m: 0.0544 } },
+  { belowAge: 50, F: { c: 1.1333, m: 0.0612 }, M: { c: 1.162, m: 0.07 } },
+];
+const DURNIN_WOMERSLEY_OLDEST_BAND = { F: { c: 1.1339, m: 0.0645 }, M: { c: 1.1715, m: 0.0779 } };
+
+/** Density = c − m·log₁₀(sum). */
+function createDurninWomersleyCurve(sex: ReferenceSex): EquationCurve {
   return {
     maximumSumMm: Infinity,
     calculateDensity(sumMm, age) {
-      const { c, m } = bands.find(band => age < band.belowAge) ?? oldestBand;
+      const band = DURNIN_WOMERSLEY_BANDS.find(({ belowAge }) => age < belowAge);
+      const { c, m } = (band ?? DURNIN_WOMERSLEY_OLDEST_BAND)[sex];
       return c - m * Math.log10(sumMm);
     },
   };
@@ -97,28 +104,12 @@ export const SKINFOLD_EQUATIONS: Record<
     F: {
       sites: FOUR_SITES,
       ages: { minimum: 16, maximum: 68 },
-      ...createDurninWomersleyCurve(
-        [
-          { belowAge: 20, c: 1.1549, m: 0.0678 },
-          { belowAge: 30, c: 1.1599, m: 0.0717 },
-          { belowAge: 40, c: 1.1423, m: 0.0632 },
-          { belowAge: 50, c: 1.1333, m: 0.0612 },
-        ],
-        { c: 1.1339, m: 0.0645 },
-      ),
+      ...createDurninWomersleyCurve('F'),
     },
     M: {
       sites: FOUR_SITES,
       ages: { minimum: 17, maximum: 72 },
-      ...createDurninWomersleyCurve(
-        [
-          { belowAge: 20, c: 1.162, m: 0.063 },
-          { belowAge: 30, c: 1.1631, m: 0.0632 },
-          { belowAge: 40, c: 1.1422, m: 0.0544 },
-          { belowAge: 50, c: 1.162, m: 0.07 },
-        ],
-        { c: 1.1715, m: 0.0779 },
-      ),
+      ...createDurninWomersleyCurve('M'),
     },
   },
 };

@@ -46,7 +46,7 @@ export const assessments = {
   },
   coefficients: {
     label: 'Coefficients',
-    hint: 'The equations are published for these two only',
+    hint: 'The equations are published for these two sexes only',
   },
   form: {
     body: 'Body',
@@ -69,6 +69,7 @@ export const assessments = {
     protocol: 'Protocol',
     none: 'Not measured',
     optionalHint: 'Optional. Fills in body fat and lean mass',
+    ages: 'Ages {{minimum}} to {{maximum}}',
     protocols: {
       jacksonPollock3: 'Jackson-Pollock, 3 sites',
       jacksonPollock7: 'Jackson-Pollock, 7 sites',

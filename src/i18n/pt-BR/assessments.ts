@@ -48,7 +48,7 @@ export const assessments: typeof en.assessments = {
   },
   coefficients: {
     label: 'Coeficientes',
-    hint: 'As equações só foram publicadas para estes dois',
+    hint: 'Só há equações publicadas para estes dois sexos',
   },
   form: {
     body: 'Corpo',
@@ -69,8 +69,9 @@ export const assessments: typeof en.assessments = {
   },
   skinfolds: {
     protocol: 'Protocolo',
-    none: 'Não medidas',
+    none: 'Sem dobras',
     optionalHint: 'Opcional. Preenche gordura e massa magra',
+    ages: 'De {{minimum}} a {{maximum}} anos',
     protocols: {
       jacksonPollock3: 'Jackson-Pollock, 3 dobras',
       jacksonPollock7: 'Jackson-Pollock, 7 dobras',
@@ -88,10 +89,10 @@ export const assessments: typeof en.assessments = {
     },
     incomplete: 'Informe todas as dobras para preencher gordura e massa magra.',
     estimate: 'A soma de {{sum}} mm corresponde a {{bodyFat}} de gordura.',
-    useEstimate: 'Usar esta gordura',
+    useEstimate: 'Usar este percentual',
     outsideAges:
       'Este protocolo vale dos {{minimum}} aos {{maximum}} anos. As dobras são salvas, mas a gordura não é preenchida.',
     implausible:
-      'A soma de {{sum}} mm está fora do que este protocolo estima. Confira as dobras ou digite a gordura.',
+      'A soma de {{sum}} mm está fora do que este protocolo estima. Confira as dobras ou digite o percentual de gordura.',
   },
 };

@@ -7,7 +7,7 @@ import { FormText } from '../../components/form/FormText';
 import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useFormatter } from '../../context/FormatterContext';
-import { findLatestAssessment, listEarlierAssessments } from '../../domain/assessmentOrder';
+import { listEarlierAssessments } from '../../domain/assessmentOrder';
 import { calculateAge } from '../../helpers/calendar';
 import { useOpenedRecord } from '../../hooks/useOpenedRecord';
 import { usePatientRecords, useRecord } from '../../hooks/useRecords';
@@ -33,7 +33,7 @@ function AssessmentForm({ patient, assessments, original }: FormProps) {
   const form = useAssessmentForm({
     patient,
     original,
-    latest: findLatestAssessment(assessments),
+    assessments,
     onSaved() {
       showToast(t('assessments.form.saved'));
       navigation.goBack();

@@ -10,6 +10,7 @@ import { REFERENCE_SEXES } from '../../domain/anthropometry';
 import {
   SKINFOLD_PROTOCOLS,
   type BodyFatEstimate,
+  type SkinfoldProtocol,
   type SkinfoldSite,
 } from '../../domain/skinfolds';
 import type { Assessment, Patient } from '../../types/records';
@@ -67,11 +68,20 @@ export function SkinfoldSection({ form, sex, age, earlierAssessments }: Props) {
   const { protocol, coefficientSex } = form.values;
   const sites = findSkinfoldEquation(protocol, coefficientSex)?.sites ?? [];
   const estimate = useSkinfoldEstimate(form, age);
+  // An assessment keeps its coefficients when the patient's sex is corrected later.
+  const canChooseCoefficients = form.formik.initialValues.coefficientSex !== sex;
+
+  function describeAges(option: SkinfoldProtocol): string | undefined {
+    const equation = findSkinfoldEquation(option, coefficientSex);
+    return equation ? t('assessments.skinfolds.ages', equation.ages) : undefined;
+  }
+
   const protocolOptions = [
     { value: 'none', label: t('assessments.skinfolds.none') },
     ...SKINFOLD_PROTOCOLS.map(value => ({
       value,
       label: t(`assessments.skinfolds.protocols.${value}`),
+      caption: describeAges(value),
     })),
   ];
 
@@ -88,7 +98,7 @@ export function SkinfoldSection({ form, sex, age, earlierAssessments }: Props) {
         hint={protocol === 'none' ? t('assessments.skinfolds.optionalHint') : undefined}
         options={protocolOptions}
       />
-      {sex === 'other' && protocol !== 'none' && (
+      {canChooseCoefficients && protocol !== 'none' && (
         <FormChoice
           name="coefficientSex"
           label={t('assessments.coefficients.label')}

@@ -4,6 +4,7 @@ import { useMeasureFormatter } from '../../components/assessments/measureFormatt
 import { useFormatter, useValidators } from '../../context/FormatterContext';
 import { useSyncClient } from '../../context/SessionContext';
 import type { ReferenceSex } from '../../domain/anthropometry';
+import { findLatestAssessment, isLatestAssessment } from '../../domain/assessmentOrder';
 import type { RecordedMeasure } from '../../domain/bodyMeasures';
 import {
   buildSkinfolds,
@@ -26,16 +27,16 @@ interface AssessmentFormOptions {
   patient: Patient;
   /** The assessment as the form opened it, or null for a new one. */
   original: Assessment | null;
-  /** The patient's latest assessment, whose skinfold protocol a new one starts with. */
-  latest: Assessment | undefined;
+  /** All of the patient's. A new one starts with the skinfold protocol of the latest. */
+  assessments: readonly Assessment[];
   onSaved(): void;
 }
 
 function buildInitialValues(
-  { patient, original, latest }: AssessmentFormOptions,
+  { patient, original, assessments }: AssessmentFormOptions,
   { today, formatInput }: Formatter,
 ) {
-  const skinfolds = (original ?? latest)?.skinfolds;
+  const skinfolds = (original ?? findLatestAssessment(assessments))?.skinfolds;
   const protocol = (skinfolds?.protocol ?? 'none') as ProtocolChoice;
   const patientSex = patient.sex === 'other' ? '' : patient.sex;
   const coefficientSex =
@@ -120,7 +121,7 @@ function useAssessmentSchema(patient: Patient) {
 export type AssessmentFormController = ReturnType<typeof useAssessmentForm>;
 
 export function useAssessmentForm(options: AssessmentFormOptions) {
-  const { patient, original, onSaved } = options;
+  const { patient, original, assessments, onSaved } = options;
   const { readNumber } = useValidators();
   const sync = useSyncClient();
 
@@ -132,6 +133,12 @@ export function useAssessmentForm(options: AssessmentFormOptions) {
         protocol !== 'none' && coefficientSex
           ? buildSkinfolds(protocol, coefficientSex, site => sites[site])
           : null;
+      const { date, heightCm } = fields;
+      // The next assessment starts from the patient's height. This write can safely be repeated, so
+      // it precedes the one that cannot.
+      if (heightCm !== original?.heightCm && isLatestAssessment(assessments, date, original)) {
+        await sync.updateRecord('patients', patient, { heightCm });
+      }
       if (original) {
         await sync.updateRecord('assessments', original, { ...fields, skinfolds });
       } else {
