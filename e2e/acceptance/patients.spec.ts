@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import type { Phone } from '../support/phone';
 
 const ANA = { name: 'Ângela Ribeiro', birthDate: '1990-03-15', sex: 'F', heightCm: 170 } as const;
 
@@ -54,9 +55,56 @@ test('an archived patient moves to the Archived filter', async ({ phone, account
   await phone.expectText('Patient archived');
   await phone.restart();
   await phone.openTab('Patients');
-  await phone.expectText('No patients yet');
+  await phone.expectText('No active patients');
   await phone.openTab('Archived');
   await phone.expectText(ANA.name);
+});
+
+test('a search of the active patients leads to an archived match', async ({ phone, account }) => {
+  await account.saveRecord('patients', { ...ANA, archived: true });
+  await phone.launch(account);
+  await phone.openTab('Patients');
+  await phone.fillFields({ 'Search by name': 'angela' });
+  await phone.expectText('1 match in Archived');
+  await phone.tap('Show');
+  await phone.expectText(ANA.name);
+});
+
+test('an archived patient is restored from the overview', async ({ phone, account }) => {
+  await account.saveRecord('patients', { ...ANA, archived: true });
+  await phone.launch(account);
+  await phone.openTab('Patients');
+  await phone.openTab('Archived');
+  await phone.tapRow(ANA.name);
+  await phone.tapRow('Archived.');
+  await expect
+    .poll(() => account.sendRequest({ url: '/patients' }))
+    .toMatchObject({ items: [{ archived: false }] });
+});
+
+/** Starts in the open patient picker. */
+async function createPatientFromPicker(phone: Phone, name: string) {
+  await phone.fillFields({ 'Search by name': name });
+  await phone.tap('New patient');
+  await phone.fillFields({ Height: '170' });
+  await phone.pickDateOrTime('Birth date', ANA.birthDate);
+  await phone.chooseRadio('Female');
+  await phone.tap('Save patient');
+}
+
+test('a patient created from the picker is chosen in the form, which keeps its input', async ({
+  phone,
+  account,
+}) => {
+  await account.saveRecord('patients', ANA);
+  await phone.launch(account);
+  await phone.tap(phone.t('tabs.create'));
+  await phone.tap('Appointment');
+  await phone.fillFields({ Price: '175' });
+  await phone.tapRow('Patient, ');
+  await createPatientFromPicker(phone, 'Clara Nunes');
+  await expect(phone.getButton('Patient, Clara Nunes')).toBeVisible();
+  await expect(phone.getField('Price')).toHaveValue('175');
 });
 
 test('a height out of range is explained and kept', async ({ phone, account }) => {

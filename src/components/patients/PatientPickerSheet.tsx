@@ -1,18 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSortedPatients } from '../../hooks/useSortedPatients';
+import type { PatientTaskRoute } from '../../types/navigation';
 import type { Patient } from '../../types/records';
+import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { SearchSheet } from '../SearchSheet';
 import { PatientRow } from './PatientRow';
 
 interface Props {
+  /** The screen that receives a patient who is created from the picker, as `patientId`. */
+  nextRoute?: PatientTaskRoute;
   onSelect(patient: Patient): void;
   onClose(): void;
 }
 
 /** Lists the active patients. */
-export function PatientPickerSheet({ onSelect, onClose }: Props) {
+export function PatientPickerSheet({ nextRoute, onSelect, onClose }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const patients = useSortedPatients(false);
@@ -24,19 +28,23 @@ export function PatientPickerSheet({ onSelect, onClose }: Props) {
       title={t('patients.choose')}
       items={patients}
       onClose={onClose}
+      renderHeader={(query, closeSheet) => (
+        <Button
+          variant="outline"
+          icon="account-plus-outline"
+          label={t('patients.new')}
+          onPress={() =>
+            closeSheet(() =>
+              navigation.navigate('PatientForm', { initialName: query.trim(), nextRoute }),
+            )
+          }
+        />
+      )}
       renderRow={(patient, closeSheet) => (
         <PatientRow patient={patient} onPress={() => closeSheet(() => onSelect(patient))} />
       )}
-      renderEmptyState={closeSheet => (
-        <EmptyState
-          title={t('patients.empty.title')}
-          message={t('patients.empty.message')}
-          action={{
-            label: t('patients.new'),
-            icon: 'plus',
-            onPress: () => closeSheet(() => navigation.navigate('PatientForm', {})),
-          }}
-        />
+      renderEmptyState={() => (
+        <EmptyState title={t('patients.empty.title')} message={t('patients.empty.message')} />
       )}
     />
   );

@@ -9,7 +9,7 @@ export const account = {
       'Plans, assessments, consultations, recordings, appointments, payments and watch data are deleted with the patient, on every phone.',
     linkedEffect: 'Their app account is unlinked and stops showing the plan.',
     typeName: 'Type the patient’s name to confirm',
-    mismatch: 'Type the full name, as shown at the top',
+    mismatch: 'Type the full name: {{name}}',
     submit: 'Delete permanently',
     done: 'Patient deleted',
   },

@@ -13,6 +13,7 @@ export const overview = {
     active: 'Active plan · v{{version}} · {{kcal}}\u00a0kcal',
   },
   details: 'Details',
+  sexAndHeight: 'Sex and height',
   contactCopied: 'No app on this phone opens that, so it was copied',
-  archived: { title: 'Archived.', message: 'Edit the patient to restore them.' },
+  archived: { title: 'Archived.', message: 'Tap to restore this patient.' },
 };

@@ -20,6 +20,17 @@ export const patients = {
     title: 'No patients yet',
     message: 'Add your first patient to start a plan and follow their progress.',
   },
+  allArchived: {
+    title: 'No active patients',
+    message: 'Add a patient, or restore one from Archived.',
+  },
+  matches: {
+    active_one: '{{count}} match in Active',
+    active_other: '{{count}} matches in Active',
+    archived_one: '{{count}} match in Archived',
+    archived_other: '{{count}} matches in Archived',
+    show: 'Show',
+  },
   emptyArchive: {
     title: 'No archived patients',
     message: 'Archive a patient to tidy your lists and keep the record.',

@@ -11,7 +11,7 @@ export const account: typeof en.account = {
       'Planos, avaliações, consultas, gravações, agendamentos, pagamentos e dados do relógio são excluídos com o paciente, em todos os celulares.',
     linkedEffect: 'A conta do paciente no app é desvinculada e deixa de mostrar o plano.',
     typeName: 'Digite o nome do paciente para confirmar',
-    mismatch: 'Digite o nome completo, como aparece no topo',
+    mismatch: 'Digite o nome completo: {{name}}',
     submit: 'Excluir definitivamente',
     done: 'Paciente excluído',
   },
@@ -37,7 +37,7 @@ export const account: typeof en.account = {
     patient: {
       removed:
         'Sua conta é excluída, junto com os dados do relógio que você compartilhou com seu nutricionista atual.',
-      kept: 'Seu nutricionista mantém o seu prontuário, como a lei pode exigir. Peça uma cópia: é possível exportá-lo.',
+      kept: 'Seu nutricionista mantém o seu prontuário, como a lei pode exigir. Você pode pedir uma cópia.',
     },
     typePassword: 'Digite sua senha para confirmar',
     submit: 'Excluir minha conta',

@@ -7,7 +7,7 @@ export const overview: typeof en.overview = {
     message: 'Basta o peso para ver o IMC e começar a acompanhar a evolução.',
     action: 'Fazer a primeira avaliação',
   },
-  actions: { consult: 'Atender', assess: 'Avaliar', book: 'Agendar', message: 'Escrever' },
+  actions: { consult: 'Atender', assess: 'Avaliar', book: 'Agendar', message: 'Mensagem' },
   messageGreeting: 'Olá, {{name}}!',
   plan: {
     create: 'Criar plano alimentar',
@@ -15,6 +15,7 @@ export const overview: typeof en.overview = {
     active: 'Plano ativo · v{{version}} · {{kcal}}\u00a0kcal',
   },
   details: 'Dados',
+  sexAndHeight: 'Sexo e altura',
   contactCopied: 'Nenhum app deste celular abre esse contato, então ele foi copiado',
-  archived: { title: 'Cadastro arquivado.', message: 'Edite o paciente para reativá-lo.' },
+  archived: { title: 'Cadastro arquivado.', message: 'Toque para reativar.' },
 };

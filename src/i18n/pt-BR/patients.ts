@@ -22,6 +22,17 @@ export const patients: typeof en.patients = {
     title: 'Nenhum paciente ainda',
     message: 'Adicione o primeiro paciente para montar um plano e acompanhar a evolução.',
   },
+  allArchived: {
+    title: 'Nenhum paciente ativo',
+    message: 'Adicione um paciente ou reative um dos arquivados.',
+  },
+  matches: {
+    active_one: '{{count}} resultado em Ativos',
+    active_other: '{{count}} resultados em Ativos',
+    archived_one: '{{count}} resultado em Arquivados',
+    archived_other: '{{count}} resultados em Arquivados',
+    show: 'Mostrar',
+  },
   emptyArchive: {
     title: 'Nenhum paciente arquivado',
     message: 'Arquive um paciente para organizar as listas sem perder o prontuário.',

@@ -1,4 +1,3 @@
-import { CommonActions } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
@@ -17,34 +16,17 @@ import { DeletionSummary } from './DeletionSummary';
 import { PatientExportRow } from './PatientExportRow';
 import { RetentionNotice } from './RetentionNotice';
 
-type Props = ScreenProps<'PatientDeletion'>;
-
-/**
- * Popping a patient form with edits asks whether to discard them. A route that keeps its key does
- * not count as removed, so giving it another screen unmounts the form without that question.
- */
-function unmountPatientForm(navigation: Props['navigation']): void {
-  navigation.dispatch(state =>
-    CommonActions.reset({
-      ...state,
-      routes: state.routes.map(route =>
-        route.name === 'PatientForm' ? { ...route, name: 'PatientDetail' } : route,
-      ),
-    }),
-  );
-}
-
 function PatientDeletionForm({ patient, onDeleted }: { patient: Patient; onDeleted(): void }) {
   const { t } = useTranslation();
   const sync = useSyncClient();
   const form = useForm({
     initialValues: { typedName: '' },
     schema: yup.object({
-      typedName: yup
-        .string()
-        .test('name', t('account.patientDeletion.mismatch'), (text = '') =>
-          matchesName(text, patient.name),
-        ),
+      typedName: yup.string().test(
+        'name',
+        () => t('account.patientDeletion.mismatch', { name: patient.name }),
+        (text = '') => matchesName(text, patient.name),
+      ),
     }),
     async onSubmit() {
       await sync.deleteRecord('patients', patient);
@@ -87,12 +69,13 @@ function PatientDeletionForm({ patient, onDeleted }: { patient: Patient; onDelet
   );
 }
 
-export function PatientDeletionScreen({ route, navigation }: Props) {
+export function PatientDeletionScreen({ route, navigation }: ScreenProps<'PatientDeletion'>) {
   const { t } = useTranslation();
   const { showToast } = useFeedback();
   const patient = useRecord('patients', route.params.patientId);
   const [isDeleted, setIsDeleted] = useState(false);
 
+  // An effect, so that the patient form underneath has stopped guarding its edits.
   useEffect(() => {
     if (isDeleted) {
       navigation.popToTop();
@@ -101,7 +84,6 @@ export function PatientDeletionScreen({ route, navigation }: Props) {
 
   function handleDeleted() {
     showToast(t('account.patientDeletion.done'));
-    unmountPatientForm(navigation);
     setIsDeleted(true);
   }
 

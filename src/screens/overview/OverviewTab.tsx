@@ -8,6 +8,7 @@ import { findActivePlan } from '../../domain/planVersions';
 import { usePatientRecords } from '../../hooks/useRecords';
 import type { Patient } from '../../types/records';
 import { InviteCard } from '../invites/InviteCard';
+import { useArchiveToggle } from '../patients/useArchiveToggle';
 import { NextAppointmentRow } from '../schedule/NextAppointmentRow';
 import { ActivePlanRow } from './ActivePlanRow';
 import { BodySummary } from './BodySummary';
@@ -18,6 +19,7 @@ export function OverviewTab({ patient }: { patient: Patient }) {
   const { t } = useTranslation();
   const assessments = usePatientRecords('assessments', patient.id);
   const plans = usePatientRecords('plans', patient.id);
+  const toggleArchived = useArchiveToggle(patient);
   if (!assessments || !plans) {
     return (
       <ScrollContent>
@@ -28,7 +30,12 @@ export function OverviewTab({ patient }: { patient: Patient }) {
   return (
     <ScrollContent>
       {patient.archived && (
-        <Notice tone="neutral" icon="archive-outline" title={t('overview.archived.title')}>
+        <Notice
+          tone="neutral"
+          icon="archive-outline"
+          title={t('overview.archived.title')}
+          onPress={toggleArchived}
+        >
           {t('overview.archived.message')}
         </Notice>
       )}

@@ -22,21 +22,34 @@ const TYPICAL_AGE = 35;
 
 type Props = ScreenProps<'PatientForm'>;
 
-function PatientForm({
-  original,
-  navigation,
-}: Pick<Props, 'navigation'> & { original: Patient | null }) {
+interface FormProps extends Props {
+  /** The patient as the form opened it, or null for a new one. */
+  original: Patient | null;
+  /** The patient as now stored. Null for a new one, and after a deletion. */
+  current: Patient | null | undefined;
+}
+
+function PatientForm({ original, current, route, navigation }: FormProps) {
   const { t } = useTranslation();
   const { today } = useFormatter();
   const { showToast } = useFeedback();
-  const form = usePatientForm(original, patientId => {
-    showToast(t('patients.form.saved'));
-    if (original) {
-      navigation.goBack();
-    } else {
-      navigation.replace('PatientDetail', { patientId });
-    }
+  const { initialName, nextRoute } = route.params;
+  const form = usePatientForm({
+    original,
+    initialName,
+    onSaved(patientId) {
+      showToast(t('patients.form.saved'));
+      if (original) {
+        navigation.goBack();
+      } else if (nextRoute) {
+        // Returns to that screen if it is open, and otherwise replaces this one with it.
+        navigation.popTo(nextRoute, { patientId }, { merge: true });
+      } else {
+        navigation.replace('PatientDetail', { patientId });
+      }
+    },
   });
+  const isDeleted = original !== null && current === null;
 
   return (
     <FormScreen
@@ -44,6 +57,7 @@ function PatientForm({
       title={t(original ? 'patients.edit' : 'patients.new')}
       subtitle={original?.name}
       submitLabel={t('patients.form.save')}
+      guardsEdits={!isDeleted}
     >
       <FormSection title={t('patients.form.identity')} icon="account-outline">
         <FormText
@@ -91,17 +105,18 @@ function PatientForm({
           multiline
         />
       </FormSection>
-      {original && <PatientRecordActions patientId={original.id} />}
+      {current && <PatientRecordActions patient={current} />}
     </FormScreen>
   );
 }
 
-export function PatientFormScreen({ route, navigation }: Props) {
+export function PatientFormScreen(props: Props) {
   const { t } = useTranslation();
-  const { patientId } = route.params;
-  const original = useOpenedRecord(useRecord('patients', patientId));
+  const { patientId } = props.route.params;
+  const current = useRecord('patients', patientId);
+  const original = useOpenedRecord(current);
   if (patientId && !original) {
     return <PlaceholderScreen title={t('patients.edit')} isLoading={original === undefined} />;
   }
-  return <PatientForm original={original ?? null} navigation={navigation} />;
+  return <PatientForm {...props} original={original ?? null} current={current} />;
 }

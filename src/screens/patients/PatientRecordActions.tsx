@@ -3,28 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/Card';
 import { IconDisc } from '../../components/Disc';
 import { ListRow } from '../../components/ListRow';
-import { useFeedback } from '../../context/FeedbackContext';
-import { useSyncClient } from '../../context/SessionContext';
-import { useAction } from '../../hooks/useAction';
-import { useRecord } from '../../hooks/useRecords';
+import type { Patient } from '../../types/records';
 import { PatientExportRow } from '../account/PatientExportRow';
+import { useArchiveToggle } from './useArchiveToggle';
 
 /** Archiving, export and deletion, at the end of the patient form. */
-export function PatientRecordActions({ patientId }: { patientId: string }) {
+export function PatientRecordActions({ patient }: { patient: Patient }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const sync = useSyncClient();
-  const { showToast } = useFeedback();
-  const patient = useRecord('patients', patientId);
-  const toggleArchived = useAction(async () => {
-    if (patient) {
-      await sync.updateRecord('patients', patient, { archived: !patient.archived });
-      showToast(t(patient.archived ? 'patients.restored' : 'patients.archived'));
-    }
-  });
-  if (!patient) {
-    return null;
-  }
+  const toggleArchived = useArchiveToggle(patient);
   return (
     <RowGroup>
       <ListRow
@@ -33,7 +20,7 @@ export function PatientRecordActions({ patientId }: { patientId: string }) {
         leading={
           <IconDisc icon={patient.archived ? 'archive-arrow-up-outline' : 'archive-outline'} />
         }
-        onPress={toggleArchived.run}
+        onPress={toggleArchived}
       />
       <PatientExportRow patient={patient} />
       <ListRow
@@ -41,7 +28,7 @@ export function PatientRecordActions({ patientId }: { patientId: string }) {
         titleColor="danger"
         leading={<IconDisc icon="trash-can-outline" tone="danger" />}
         hasChevron
-        onPress={() => navigation.navigate('PatientDeletion', { patientId })}
+        onPress={() => navigation.navigate('PatientDeletion', { patientId: patient.id })}
       />
     </RowGroup>
   );

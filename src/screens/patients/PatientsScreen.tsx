@@ -2,18 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/CardList';
-import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { PatientRow } from '../../components/patients/PatientRow';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
-import { NoSearchResults } from '../../components/SearchSheet';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Skeleton } from '../../components/Skeleton';
 import { filterByName } from '../../helpers/text';
 import { useIsDownloading } from '../../hooks/useRecords';
 import { useSortedPatients } from '../../hooks/useSortedPatients';
+import { PatientsEmptyState, type PatientFilter } from './PatientsEmptyState';
 
 const FILTERS = ['active', 'archived'] as const;
 
@@ -21,34 +20,22 @@ export function PatientsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('active');
+  const [filter, setFilter] = useState<PatientFilter>('active');
   const patients = useSortedPatients(filter === 'archived');
   const isDownloading = useIsDownloading();
   const openNewPatient = () => navigation.navigate('PatientForm', {});
 
-  function renderEmptyState() {
-    if (!patients || isDownloading) {
-      return <Skeleton rowCount={6} />;
-    }
-    if (patients.length > 0) {
-      return <NoSearchResults />;
-    }
-    if (filter === 'archived') {
-      return (
-        <EmptyState
-          title={t('patients.emptyArchive.title')}
-          message={t('patients.emptyArchive.message')}
-        />
-      );
-    }
-    return (
-      <EmptyState
-        title={t('patients.empty.title')}
-        message={t('patients.empty.message')}
-        action={{ label: t('common.add'), icon: 'plus', onPress: openNewPatient }}
+  const emptyState =
+    !patients || isDownloading ? (
+      <Skeleton rowCount={6} />
+    ) : (
+      <PatientsEmptyState
+        filter={filter}
+        query={query}
+        onChangeFilter={setFilter}
+        onAdd={openNewPatient}
       />
     );
-  }
 
   return (
     <Screen
@@ -79,7 +66,7 @@ export function PatientsScreen() {
         scrollResetKey={filter + query}
         items={filterByName(patients ?? [], query)}
         getKey={patient => patient.id}
-        emptyState={renderEmptyState()}
+        emptyState={emptyState}
         renderRow={patient => (
           <PatientRow
             patient={patient}

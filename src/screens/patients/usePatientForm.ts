@@ -8,8 +8,14 @@ import type { Patient } from '../../types/records';
 
 const limits = LIMITS.PatientValues;
 
-/** `original` is the patient as the form opened it, or null for a new one. */
-export function usePatientForm(original: Patient | null, onSaved: (patientId: string) => void) {
+interface PatientFormOptions {
+  /** The patient as the form opened it, or null for a new one. */
+  original: Patient | null;
+  initialName?: string;
+  onSaved(patientId: string): void;
+}
+
+export function usePatientForm({ original, initialName = '', onSaved }: PatientFormOptions) {
   const { t } = useTranslation();
   const { today, formatInput } = useFormatter();
   const { optionalEmail, optionalText, requiredChoice, requiredNumber, requiredText } =
@@ -18,7 +24,7 @@ export function usePatientForm(original: Patient | null, onSaved: (patientId: st
 
   return useForm({
     initialValues: {
-      name: original?.name ?? '',
+      name: original?.name ?? initialName,
       birthDate: original?.birthDate ?? '',
       sex: original?.sex ?? '',
       heightCm: formatInput(original?.heightCm),
