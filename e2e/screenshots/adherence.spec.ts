@@ -24,6 +24,9 @@ defineScene('adherence', async ({ phone, t, demo, capture }) => {
     .getByRole('img', { name: t('adherence.chart') })
     .click({ position: { x: 80, y: 40 } });
   await capture('selected-day');
+  await phone.setControl('connection', 'offline');
+  await capture('offline');
+  await phone.setControl('connection', 'online');
   await phone.openTab(t('patients.tabs.history'));
   await phone
     .getText(t('adherence.outcome.changesTitle', { version: 1 }))

@@ -24,6 +24,10 @@ defineScene('overview', async ({ phone, t, demo, capture }) => {
   await phone.tapRow(maria.name);
   await phone.expectText(t('overview.plan.create'));
   await capture('long-name');
+  await phone.setControl('connection', 'offline');
+  await scrollToText(phone, t('overview.sexAndHeight'));
+  await capture('long-goal-offline');
+  await phone.setControl('connection', 'online');
   await phone.tap(t('common.back'));
 
   await phone.openTab(t('patients.filter.archived'));
@@ -58,7 +62,7 @@ defineScene('assessment', async ({ phone, t, demo, capture }) => {
 
   await phone.tapRow(t('assessments.skinfolds.protocol'));
   await capture('protocols');
-  await phone.tap(t('assessments.skinfolds.protocols.jacksonPollock3'));
+  await phone.tapRow(t('assessments.skinfolds.protocols.jacksonPollock3'));
   await phone.fillFields({
     [t('assessments.skinfolds.sites.tricepsMm')]: '22',
     [t('assessments.skinfolds.sites.suprailiacMm')]: '19,5',
@@ -76,6 +80,20 @@ defineScene('assessment', async ({ phone, t, demo, capture }) => {
   await phone.page.getByRole('button', { name: t('sync.mark.waiting') }).click();
   await phone.tap(t('assessments.delete'));
   await capture('delete');
+});
+
+defineScene('skinfolds', async ({ phone, t, demo, capture }) => {
+  const { maria } = demo.patients;
+  const { name, birthDate, heightCm } = maria;
+  await demo.api.saveRecord('patients', { name, birthDate, heightCm, sex: 'other' }, maria.id);
+  await phone.launch(demo.api);
+  await phone.openPatient(maria.name);
+  await phone.tap(t('overview.actions.assess'));
+  await phone.tapRow(t('assessments.skinfolds.protocol'));
+  await phone.tapRow(t('assessments.skinfolds.protocols.durninWomersley'));
+  await phone.chooseRadio(t('patients.sex.F'));
+  await scrollToText(phone, t('assessments.coefficients.label'));
+  await capture('outside-ages');
 });
 
 defineScene('evolution', async ({ phone, t, demo, capture }) => {
@@ -105,6 +123,7 @@ defineScene('evolution-years', async ({ phone, t, demo, capture }) => {
   await phone.openTab(t('patients.tabs.evolution'));
   await phone.expectText(t('evolution.needsTwoValues'));
   await capture('charts');
+  await phone.setControl('connection', 'offline');
   await scrollToText(phone, t('assessments.fields.bodyFatPct'));
   await capture('single-values');
   await phone.tap(t('evolution.report.share'));

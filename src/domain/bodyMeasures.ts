@@ -45,7 +45,7 @@ export function calculateMeasureChange(earlierValue: number, laterValue: number)
   return new Big(roundHalfUp(laterValue, 1)).minus(roundHalfUp(earlierValue, 1)).toNumber();
 }
 
-interface MeasureProgress {
+export interface MeasureProgress {
   measure: BodyMeasure;
   series: MeasurePoint[];
   first: MeasurePoint;

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../context/FormatterContext';
-import type { BodyMeasure } from '../../domain/bodyMeasures';
+import type { BodyMeasure, MeasureProgress } from '../../domain/bodyMeasures';
 import type { Formatter } from '../../helpers/formatter';
 
 const UNITS = {
@@ -21,7 +21,10 @@ export const MISSING_VALUE = '—';
 
 type MeasureFormatter = ReturnType<typeof createMeasureFormatter>;
 
-export function createMeasureFormatter(t: TFunction, { formatDecimal, formatNumber }: Formatter) {
+export function createMeasureFormatter(
+  t: TFunction,
+  { formatDate, formatDecimal, formatNumber }: Formatter,
+) {
   function getUnit(measure: BodyMeasure): string {
     const unit = UNITS[measure];
     return unit ? t(`units.${unit}`) : '';
@@ -47,7 +50,16 @@ export function createMeasureFormatter(t: TFunction, { formatDecimal, formatNumb
     return `${change < 0 ? '↓' : '↑'}\u00a0${formatAmount(measure, Math.abs(change))}`;
   }
 
+  /** `↓ 5.4 kg since 1 Sep`, or the date of a single value. */
+  function describeProgress({ measure, first, change }: MeasureProgress): string {
+    const date = formatDate(first.date);
+    return change === null
+      ? date
+      : t('evolution.changeSince', { change: formatChange(measure, change), date });
+  }
+
   return {
+    describeProgress,
     getLabel: (measure: BodyMeasure) =>
       measure === 'bmi' ? t('assessments.bmi') : t(`assessments.fields.${measure}`),
     getUnit,

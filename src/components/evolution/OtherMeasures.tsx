@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../context/FormatterContext';
 import { calculateMeasureProgress, UNCHARTED_MEASURES } from '../../domain/bodyMeasures';
 import type { Assessment } from '../../types/records';
 import { AppText } from '../AppText';
@@ -11,8 +10,7 @@ import { SectionTitle } from '../SectionTitle';
 /** The latest value and the overall change of each recorded measure that has no chart. */
 export function OtherMeasures({ assessments }: { assessments: readonly Assessment[] }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
-  const { getLabel, formatValue, formatChange } = useMeasureFormatter();
+  const { getLabel, formatValue, describeProgress } = useMeasureFormatter();
   const rows = UNCHARTED_MEASURES.flatMap(
     measure => calculateMeasureProgress(assessments, measure) ?? [],
   );
@@ -20,19 +18,16 @@ export function OtherMeasures({ assessments }: { assessments: readonly Assessmen
     <>
       <SectionTitle title={t('evolution.otherMeasures')} />
       <RowGroup>
-        {rows.map(({ measure, first, last, change }) => (
+        {rows.map(progress => (
           <ListRow
-            key={measure}
-            title={getLabel(measure)}
-            caption={
-              change === null
-                ? formatDate(last.date)
-                : t('evolution.changeSince', {
-                    change: formatChange(measure, change),
-                    date: formatDate(first.date),
-                  })
+            key={progress.measure}
+            title={getLabel(progress.measure)}
+            caption={describeProgress(progress)}
+            trailing={
+              <AppText variant="bodyStrong">
+                {formatValue(progress.measure, progress.last.value)}
+              </AppText>
             }
-            trailing={<AppText variant="bodyStrong">{formatValue(measure, last.value)}</AppText>}
           />
         ))}
       </RowGroup>

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { useFormatter } from '../../context/FormatterContext';
 import { calculateMeasureProgress, type BodyMeasure } from '../../domain/bodyMeasures';
 import type { MarkedPlan } from '../../domain/chartLayout';
 import type { Assessment } from '../../types/records';
@@ -20,8 +19,7 @@ interface Props {
 /** A measure's latest value, its overall change and its chart. */
 export function TrendCard({ measure, assessments, plans }: Props) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
-  const { getLabel, getUnit, formatFigure, formatChange } = useMeasureFormatter();
+  const { getLabel, getUnit, formatFigure, describeProgress } = useMeasureFormatter();
   const progress = calculateMeasureProgress(assessments, measure);
   return (
     <Card style={styles.card}>
@@ -39,15 +37,7 @@ export function TrendCard({ measure, assessments, plans }: Props) {
             </AppText>
           )}
         </View>
-        {progress && progress.change !== null && (
-          <Chip
-            tone="neutral"
-            label={t('evolution.changeSince', {
-              change: formatChange(measure, progress.change),
-              date: formatDate(progress.first.date),
-            })}
-          />
-        )}
+        {progress && <Chip tone="neutral" label={describeProgress(progress)} />}
       </View>
       {progress && progress.change !== null ? (
         <TrendChart measure={measure} series={progress.series} plans={plans} />

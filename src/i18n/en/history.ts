@@ -1,7 +1,7 @@
 export const history = {
   assessmentCaption: '{{date}}\u00a0· {{weight}}\u00a0· BMI\u00a0{{bmi}}',
-  planCaption: '{{date}}\u00a0· Plan\u00a0v{{version}}\u00a0· {{kcal}}\u00a0kcal',
-  activePlanCaption: '{{date}}\u00a0· Active plan\u00a0v{{version}}\u00a0· {{kcal}}\u00a0kcal',
+  planCaption: '{{date}}\u00a0· v{{version}}\u00a0· {{kcal}}\u00a0kcal',
+  activePlan: 'Active plan',
   empty: {
     title: 'No history yet',
     message: 'Consultations, assessments and meal plans appear here as you record them.',

@@ -46,8 +46,8 @@ export const adherence: typeof en.adherence = {
   },
   outcome: {
     changesTitle: 'Mudanças desde a v{{version}}',
-    addedFoods: 'Entrou: {{foods}}',
-    removedFoods: 'Saiu: {{foods}}',
+    addedFoods: 'Incluídos: {{foods}}',
+    removedFoods: 'Retirados: {{foods}}',
     adjustedFoods: 'Novas quantidades: {{foods}}',
     moreFoods: 'mais {{count}}',
     dayKcal: 'Total do dia {{from}} → {{to}} kcal',

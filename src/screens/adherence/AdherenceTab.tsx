@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AdherenceDayList } from '../../components/adherence/AdherenceDayList';
 import { AdherenceSummaryCard } from '../../components/adherence/AdherenceSummaryCard';
-import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
+import { SummaryPrompt } from '../../components/patients/SummaryPrompt';
 import { ScrollContent } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { useFormatter } from '../../context/FormatterContext';
@@ -27,7 +27,7 @@ function AdherenceContent({ patient }: { patient: Patient }) {
   if (!isLinked && days.every(day => day.activeKcal === null)) {
     return (
       <>
-        <EmptyState
+        <SummaryPrompt
           title={t('adherence.unlinked.title')}
           message={t('adherence.unlinked.message', { name })}
         />

@@ -8,6 +8,7 @@ import { TrendCard } from '../../components/evolution/TrendCard';
 import { ScreenFooter, ScrollContent } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { CHARTED_MEASURES } from '../../domain/bodyMeasures';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { usePatientRecords } from '../../hooks/useRecords';
 import type { Patient } from '../../types/records';
 import { ShareReportButton } from './ShareReportButton';
@@ -17,6 +18,7 @@ export function EvolutionTab({ patient }: { patient: Patient }) {
   const navigation = useNavigation();
   const assessments = usePatientRecords('assessments', patient.id);
   const plans = usePatientRecords('plans', patient.id);
+  const hasLargeText = useHasLargeText();
   const newAssessmentButton: ButtonProps = {
     icon: 'plus',
     label: t('assessments.new'),
@@ -41,6 +43,10 @@ export function EvolutionTab({ patient }: { patient: Patient }) {
       </ScrollContent>
     );
   }
+  // With large text, a footer of two stacked buttons would leave little room for the charts.
+  const reportButton = (
+    <ShareReportButton patientName={patient.name} assessments={assessments} plans={plans} />
+  );
   return (
     <>
       <ScrollContent>
@@ -48,9 +54,10 @@ export function EvolutionTab({ patient }: { patient: Patient }) {
           <TrendCard key={measure} measure={measure} assessments={assessments} plans={plans} />
         ))}
         <OtherMeasures assessments={assessments} />
+        {hasLargeText && reportButton}
       </ScrollContent>
       <ScreenFooter style={styles.footer}>
-        <ShareReportButton patientName={patient.name} assessments={assessments} plans={plans} />
+        {!hasLargeText && reportButton}
         <Button {...newAssessmentButton} style={styles.primaryButton} />
       </ScreenFooter>
     </>

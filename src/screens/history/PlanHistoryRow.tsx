@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
 import { IconDisc } from '../../components/Disc';
 import { ListRow } from '../../components/ListRow';
 import { UnsentMark } from '../../components/sync/UnsentMark';
@@ -21,7 +22,7 @@ export function PlanHistoryRow({ plan, isActive }: Props) {
     <>
       <ListRow
         title={plan.name}
-        caption={t(isActive ? 'history.activePlanCaption' : 'history.planCaption', {
+        caption={t('history.planCaption', {
           date: formatDate(plan.startDate),
           version: plan.version,
           kcal: formatNumber(plan.kcalTarget),
@@ -30,6 +31,11 @@ export function PlanHistoryRow({ plan, isActive }: Props) {
         hasChevron
         onPress={() => navigation.navigate('PlanVersion', { patientId, planId })}
       >
+        {isActive && (
+          <AppText variant="smallLabel" color="primary">
+            {t('history.activePlan')}
+          </AppText>
+        )}
         <UnsentMark recordId={planId} />
       </ListRow>
       <PlanOutcome plan={plan} />

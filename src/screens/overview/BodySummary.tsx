@@ -6,6 +6,7 @@ import { BmiClassChip } from '../../components/assessments/BmiClassChip';
 import { MISSING_VALUE, useMeasureFormatter } from '../../components/assessments/measureFormatter';
 import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
+import { SummaryPrompt } from '../../components/patients/SummaryPrompt';
 import { SummaryCard, SummaryDivider, SummaryTile } from '../../components/SummaryCard';
 import { spacing } from '../../constants/theme';
 import { useFormatter } from '../../context/FormatterContext';
@@ -26,22 +27,17 @@ function FirstAssessmentPrompt({ patientId }: { patientId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <SummaryCard>
-      <View style={styles.prompt}>
-        <AppText variant="heading" role="heading" color="summaryText">
-          {t('overview.firstAssessment.title')}
-        </AppText>
-        <AppText variant="caption" color="summarySecondaryText">
-          {t('overview.firstAssessment.message')}
-        </AppText>
-      </View>
+    <SummaryPrompt
+      title={t('overview.firstAssessment.title')}
+      message={t('overview.firstAssessment.message')}
+    >
       <Button
         variant="bright"
         icon="scale-bathroom"
         label={t('overview.firstAssessment.action')}
         onPress={() => navigation.navigate('AssessmentForm', { patientId })}
       />
-    </SummaryCard>
+    </SummaryPrompt>
   );
 }
 
@@ -118,7 +114,6 @@ export function BodySummary({ patient, assessments }: Props) {
 }
 
 const styles = StyleSheet.create({
-  prompt: { gap: 2 },
   headline: {
     flexDirection: 'row',
     flexWrap: 'wrap',

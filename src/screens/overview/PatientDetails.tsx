@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
+import { useMeasureFormatter } from '../../components/assessments/measureFormatter';
 import { Card, RowGroup } from '../../components/Card';
 import { IconDisc } from '../../components/Disc';
 import { ListRow } from '../../components/ListRow';
@@ -7,16 +8,29 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useFormatter } from '../../context/FormatterContext';
+import { joinCaption } from '../../helpers/text';
 import { useAction } from '../../hooks/useAction';
 import type { Patient } from '../../types/records';
 
-/** Contact details, birth date and clinical notes. */
+function TextSection({ title, text }: { title: string; text: string }) {
+  return text ? (
+    <>
+      <SectionTitle title={title} />
+      <Card>
+        <AppText selectable>{text}</AppText>
+      </Card>
+    </>
+  ) : null;
+}
+
+/** The fields of the patient form, apart from the name and the allergies. */
 export function PatientDetails({ patient }: { patient: Patient }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
+  const { formatValue } = useMeasureFormatter();
   const { sharing } = useAdapters();
   const { showToast } = useFeedback();
-  const { phone, email, notes } = patient;
+  const { phone, email } = patient;
 
   // A tablet has no dialler, and a phone may have no mail app.
   const { run: openContact } = useAction((url: string, contact: string) =>
@@ -55,15 +69,17 @@ export function PatientDetails({ patient }: { patient: Patient }) {
           caption={t('patients.fields.birthDate')}
           leading={<IconDisc icon="cake-variant-outline" />}
         />
+        <ListRow
+          title={joinCaption(
+            t(`patients.sex.${patient.sex}`),
+            formatValue('heightCm', patient.heightCm),
+          )}
+          caption={t('overview.sexAndHeight')}
+          leading={<IconDisc icon="human-male-height" />}
+        />
       </RowGroup>
-      {notes ? (
-        <>
-          <SectionTitle title={t('patients.fields.notes')} />
-          <Card>
-            <AppText selectable>{notes}</AppText>
-          </Card>
-        </>
-      ) : null}
+      <TextSection title={t('patients.fields.goal')} text={patient.goal} />
+      <TextSection title={t('patients.fields.notes')} text={patient.notes} />
     </>
   );
 }
