@@ -5,9 +5,9 @@ import {
   filterMonthPayments,
   getAutomaticPaymentId,
   getPaymentStatus,
-  listDuePayments,
   listEarlierArrears,
   listMonthPayments,
+  summarizeDuePayments,
 } from './payments';
 
 const TODAY = '2027-01-11';
@@ -26,8 +26,24 @@ test('due payments are the overdue ones, then those of the next 7 days', () => {
     ...['2027-01-19', '2027-01-18', '2026-11-02'].map(dueDate => buildPayment({ dueDate })),
     buildPayment({ dueDate: TODAY, paidDate: TODAY }),
   ];
-  const dueDates = listDuePayments(payments, TODAY).map(payment => payment.dueDate);
+  const dueDates = summarizeDuePayments(payments, TODAY).listed.map(payment => payment.dueDate);
   expect(dueDates).toEqual(['2026-11-02', '2027-01-18']);
+});
+
+test('many arrears do not hide a payment due this week', () => {
+  const arrears = Array.from({ length: 10 }, () => buildPayment({ dueDate: '2026-11-02' }));
+  const dueToday = buildPayment({ dueDate: TODAY });
+  expect(summarizeDuePayments([...arrears, dueToday], TODAY).listed).toContain(dueToday);
+});
+
+test('the due payments that are not listed are counted and summed', () => {
+  const arrears = Array.from({ length: 5 }, () =>
+    buildPayment({ amount: 200, dueDate: '2026-11-02' }),
+  );
+  expect(summarizeDuePayments(arrears, TODAY)).toMatchObject({
+    remainingCount: 2,
+    remainingAmount: 400,
+  });
 });
 
 test('totals are summed in decimal arithmetic', () => {

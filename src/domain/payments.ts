@@ -8,6 +8,8 @@ import { getMonth, type Month } from './periods';
 /** Must equal AUTOMATIC_PAYMENT_NAMESPACE in the server's payments/service.py. */
 const AUTOMATIC_PAYMENT_NAMESPACE = '6f1d3c52-8a47-4b0e-9c35-2e7a90d4b618';
 const DUE_SOON_DAY_COUNT = 7;
+/** Each status has its own limit, so that old arrears cannot hide what is due this week. */
+const DUE_ROW_LIMITS = { overdue: 3, pending: 5 };
 const STATUS_ORDER = ['overdue', 'pending', 'paid'] as const;
 
 export const PAYMENT_METHODS = ['pix', 'cash', 'card', 'transfer'] as const;
@@ -39,12 +41,24 @@ export function sortPayments(payments: readonly Payment[], today: CalendarDate):
   );
 }
 
-export function listDuePayments(payments: readonly Payment[], today: CalendarDate): Payment[] {
+function listDuePayments(payments: readonly Payment[], today: CalendarDate): Payment[] {
   const lastDate = addDays(today, DUE_SOON_DAY_COUNT);
   return sortPayments(
     payments.filter(({ paidDate, dueDate }) => !paidDate && dueDate <= lastDate),
     today,
   );
+}
+
+/** The due payments that Home lists, and the count and sum of the others. */
+export function summarizeDuePayments(payments: readonly Payment[], today: CalendarDate) {
+  const duePayments = listDuePayments(payments, today);
+  const listed = (['overdue', 'pending'] as const).flatMap(status =>
+    duePayments
+      .filter(payment => getPaymentStatus(payment, today) === status)
+      .slice(0, DUE_ROW_LIMITS[status]),
+  );
+  const remaining = duePayments.filter(payment => !listed.includes(payment));
+  return { listed, remainingCount: remaining.length, remainingAmount: sumAmounts(remaining) };
 }
 
 /** A payment counts in the month it was paid, and until then in the month it is due. */

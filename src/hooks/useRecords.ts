@@ -10,7 +10,6 @@ import {
   type Entry,
 } from '../sync/collections';
 import type {
-  Patient,
   PatientResource,
   PracticeResource,
   Profile,
@@ -72,16 +71,6 @@ export function useRecord<R extends Resource>(
     () => records && (records.find(record => record.id === id) ?? null),
     [records, id],
   );
-}
-
-const patientIndexes = new WeakMap<Patient[], ReadonlyMap<string, Patient>>();
-
-export function usePatientsById(): ReadonlyMap<string, Patient> | undefined {
-  const patients = usePracticeRecords('patients');
-  if (patients && !patientIndexes.has(patients)) {
-    patientIndexes.set(patients, new Map(patients.map(patient => [patient.id, patient])));
-  }
-  return patients && patientIndexes.get(patients);
 }
 
 /** The nutritionist's settings; those of the sign-in response until the record is loaded. */

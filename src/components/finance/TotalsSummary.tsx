@@ -16,7 +16,7 @@ export function TotalsSummary({ totals }: { totals: PaymentTotals | undefined })
   const formatTotal = (amount: number) => (totals ? formatMoney(amount) : '—');
   return (
     <View style={styles.summary}>
-      <View style={styles.figures}>
+      <View style={[styles.figures, !hasLargeText && styles.row]}>
         <View accessible>
           <AppText variant="caption" color="summarySecondaryText">
             {t('finance.received')}
@@ -41,12 +41,12 @@ export function TotalsSummary({ totals }: { totals: PaymentTotals | undefined })
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.xs },
-  figures: {
+  figures: { gap: spacing.xs },
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-end',
     justifyContent: 'space-between',
-    gap: spacing.xs,
   },
   outstanding: { marginLeft: 'auto', paddingBottom: 3, alignItems: 'flex-end' },
 });

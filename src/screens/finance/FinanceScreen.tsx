@@ -10,7 +10,6 @@ import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Skeleton } from '../../components/Skeleton';
-import { useAdapters } from '../../context/AdaptersContext';
 import { useFormatter } from '../../context/FormatterContext';
 import {
   calculatePaymentTotals,
@@ -21,39 +20,28 @@ import {
   type PaymentFilter,
 } from '../../domain/payments';
 import { getMonth, type Month } from '../../domain/periods';
-import { createFileStem } from '../../helpers/fileName';
-import { useAction } from '../../hooks/useAction';
-import { useCollection, useIsDownloading, usePatientsById } from '../../hooks/useRecords';
+import { useCollection, useIsDownloading } from '../../hooks/useRecords';
 import { PAYMENTS_BY_MONTH, UNPAID_KEY } from '../../sync/collections';
 import { MonthSummary } from './MonthSummary';
-import { createPaymentsCsv } from './paymentsCsv';
+import { useMonthExport } from './useMonthExport';
 
 const FILTERS = ['all', 'pending', 'paid', 'overdue'] as const;
 
 export function FinanceScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { sharing } = useAdapters();
-  const formatter = useFormatter();
-  const { today, formatMoney } = formatter;
+  const { today, formatMoney } = useFormatter();
+  const exportMonth = useMonthExport();
   const [filter, setFilter] = useState<PaymentFilter>('all');
   /** Null follows the current month, also when it changes while the app is open. */
   const [chosenMonth, setChosenMonth] = useState<Month | null>(null);
   const month = chosenMonth ?? getMonth(today);
-  const patientsById = usePatientsById();
   const loadedPayments = useCollection(PAYMENTS_BY_MONTH, [month, UNPAID_KEY]);
   const isLoading = useIsDownloading() || !loadedPayments;
   const payments = isLoading ? [] : loadedPayments;
   const monthPayments = listMonthPayments(payments, month);
   const arrears = listEarlierArrears(payments, month, today);
 
-  const csvExport = useAction(() =>
-    sharing.shareFile({
-      fileName: `${createFileStem(t('finance.payments'), month)}.csv`,
-      mimeType: 'text/csv',
-      content: createPaymentsCsv(monthPayments, patientsById ?? new Map(), t, formatter),
-    }),
-  );
   const openNewPayment = () => navigation.navigate('PaymentForm', {});
 
   const actions = (
@@ -62,7 +50,7 @@ export function FinanceScreen() {
         <IconButton
           icon="export-variant"
           label={t('finance.exportMonth')}
-          onPress={csvExport.run}
+          onPress={() => exportMonth(month, monthPayments)}
         />
       )}
       <IconButton icon="plus" label={t('finance.form.newTitle')} onPress={openNewPayment} />
@@ -80,7 +68,7 @@ export function FinanceScreen() {
           tone="danger"
           icon="alert-circle-outline"
           title={formatMoney(sumAmounts(arrears))}
-          onPress={() => setFilter('overdue')}
+          onPress={filter === 'overdue' ? undefined : () => setFilter('overdue')}
         >
           {t('finance.earlierArrears')}
         </Notice>

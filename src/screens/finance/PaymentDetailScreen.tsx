@@ -17,6 +17,7 @@ import { UnsentMark } from '../../components/sync/UnsentMark';
 import { spacing } from '../../constants/theme';
 import { useFormatter } from '../../context/FormatterContext';
 import { joinCaption } from '../../helpers/text';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useRecord } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../types/navigation';
 import type { Payment } from '../../types/records';
@@ -26,13 +27,15 @@ import { usePaymentActions, type PaymentRecords } from './usePaymentActions';
 
 function AmountCard({ payment }: { payment: Payment }) {
   const { formatMoney } = useFormatter();
+  const caption = usePaymentCaption(payment);
+  const hasLargeText = useHasLargeText();
   return (
     <SummaryCard style={styles.amountCard}>
       <View style={styles.amount}>
         <AppText variant="caption" color="summarySecondaryText">
-          {usePaymentCaption(payment)}
+          {caption}
         </AppText>
-        <AppText variant="figure" color="figure">
+        <AppText variant={hasLargeText ? 'title' : 'figure'} color="figure">
           {formatMoney(payment.amount)}
         </AppText>
       </View>
