@@ -4,7 +4,9 @@ import {
   findNextAppointment,
   findOverlappingAppointment,
   findScheduledAppointment,
+  listUnmarkedAppointments,
   suggestAppointmentType,
+  suggestFollowUpStarts,
 } from './appointments';
 
 const getInstant = (time: string) => `2027-01-11T${time}:00.000Z`;
@@ -79,5 +81,57 @@ describe('suggestAppointmentType', () => {
     ['cancelled', 'first'],
   ] as const)('after status %s the type is %s', (status, expected) => {
     expect(suggestAppointmentType([{ ...booked, status }], [])).toBe(expected);
+  });
+});
+
+describe('listUnmarkedAppointments', () => {
+  const listOn = (today: string, appointment = booked) =>
+    listUnmarkedAppointments([appointment], '2027-01-11', today, 'UTC');
+
+  test('an appointment still scheduled the next day is listed', () => {
+    expect(listOn('2027-01-12')).toEqual([booked]);
+  });
+
+  test("one of today's is not listed", () => {
+    expect(listOn('2027-01-11')).toEqual([]);
+  });
+
+  test('one that runs past midnight into today is not listed', () => {
+    expect(listOn('2027-01-12', { ...booked, start: getInstant('23:30') })).toEqual([]);
+  });
+
+  test('one before the first date is not listed', () => {
+    expect(listOn('2027-01-12', { ...booked, start: '2027-01-10T10:00:00.000Z' })).toEqual([]);
+  });
+
+  test.each(['attended', 'noShow', 'cancelled'] as const)('status %s is not listed', status => {
+    expect(listOn('2027-01-12', { ...booked, status })).toEqual([]);
+  });
+});
+
+describe('suggestFollowUpStarts', () => {
+  const listDates = (today: string, appointment = booked) =>
+    suggestFollowUpStarts([appointment], today, 'UTC').map(start => start.date);
+
+  test("today's visit suggests 1, 2 and 4 weeks later", () => {
+    expect(listDates('2027-01-11')).toEqual(['2027-01-18', '2027-01-25', '2027-02-08']);
+  });
+
+  test('an old visit suggests its weekday from today on', () => {
+    expect(listDates('2027-03-04')).toEqual(['2027-03-08', '2027-03-15', '2027-03-29']);
+  });
+
+  test('the wall time holds across a daylight-saving change', () => {
+    const visit = { ...booked, start: '2027-03-08T15:00:00.000Z' };
+    const [start] = suggestFollowUpStarts([visit], '2027-03-08', 'America/New_York');
+    expect(start).toEqual({ date: '2027-03-15', time: '10:00' });
+  });
+
+  test('a future appointment suggests nothing', () => {
+    expect(listDates('2027-01-10')).toEqual([]);
+  });
+
+  test('a cancelled appointment suggests nothing', () => {
+    expect(listDates('2027-01-11', { ...booked, status: 'cancelled' })).toEqual([]);
   });
 });

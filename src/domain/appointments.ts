@@ -1,6 +1,16 @@
-import { MILLISECONDS_PER_MINUTE, toWallClock } from '../helpers/calendar';
+import {
+  addDays,
+  countDaysBetween,
+  MILLISECONDS_PER_MINUTE,
+  toInstant,
+  toWallClock,
+  type WallClock,
+} from '../helpers/calendar';
 import { compareText } from '../helpers/text';
 import type { Appointment, CalendarDate, Consultation, Instant } from '../types/records';
+import { DAYS_PER_WEEK } from './periods';
+
+const FOLLOW_UP_WEEK_COUNTS = [1, 2, 4];
 
 export type AppointmentStatus = Appointment['status'];
 export type AppointmentType = Appointment['type'];
@@ -56,6 +66,49 @@ export function findScheduledAppointment(
   return sortByStart(appointments).find(
     ({ status, start }) => status === 'scheduled' && toWallClock(start, timeZone).date === date,
   );
+}
+
+/** The appointments still scheduled that started on `firstDate` or later and ended before `today`. */
+export function listUnmarkedAppointments(
+  appointments: readonly Appointment[],
+  firstDate: CalendarDate,
+  today: CalendarDate,
+  timeZone: string,
+): Appointment[] {
+  const rangeStart = toInstant({ date: firstDate, time: '00:00' }, timeZone);
+  const rangeEnd = toInstant({ date: today, time: '00:00' }, timeZone);
+  return sortByStart(
+    appointments.filter(
+      appointment =>
+        appointment.status === 'scheduled' &&
+        appointment.start >= rangeStart &&
+        getEnd(appointment) <= rangeEnd,
+    ),
+  );
+}
+
+/**
+ * Starts after `today` with the weekday and wall time of one patient's latest appointment up to
+ * `today`. Empty if `appointments` has none but cancelled ones.
+ */
+export function suggestFollowUpStarts(
+  appointments: readonly Appointment[],
+  today: CalendarDate,
+  timeZone: string,
+): WallClock[] {
+  const latest = sortByStart(appointments)
+    .filter(({ status }) => status !== 'cancelled')
+    .map(({ start }) => toWallClock(start, timeZone))
+    .filter(({ date }) => date <= today)
+    .at(-1);
+  if (!latest) {
+    return [];
+  }
+  const daysSinceWeekday = countDaysBetween(latest.date, today) % DAYS_PER_WEEK;
+  return FOLLOW_UP_WEEK_COUNTS.map(weekCount => ({
+    date: addDays(today, weekCount * DAYS_PER_WEEK - daysSinceWeekday),
+    time: latest.time,
+  }));
 }
 
 /** The type of a patient's next booking. A cancelled or no-show appointment is not a visit. */

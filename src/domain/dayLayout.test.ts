@@ -84,4 +84,8 @@ describe('getFirstVisibleMinute', () => {
   test('an empty day opens at 08:00', () => {
     expect(toClockTime(getFirstVisibleMinute([], null))).toBe('08:00');
   });
+
+  test('an empty today opens two hours before the current time', () => {
+    expect(toClockTime(getFirstVisibleMinute([], toMinuteOfDay('15:20')))).toBe('13:00');
+  });
 });

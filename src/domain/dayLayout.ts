@@ -6,7 +6,8 @@ import { MINUTES_PER_DAY, MINUTES_PER_HOUR, toMinuteOfDay } from './periods';
 
 /** A shorter block would be too small to read and tap. */
 const MINIMUM_BLOCK_MINUTES = 30;
-const DEFAULT_FIRST_MINUTE = 8 * MINUTES_PER_HOUR;
+/** The first and last start of a day with no appointment, for the hour at which it opens. */
+const DEFAULT_START_MINUTES = [8 * MINUTES_PER_HOUR, 18 * MINUTES_PER_HOUR];
 const VISIBLE_PAST_MINUTES = 2 * MINUTES_PER_HOUR;
 
 export interface DayBlock {
@@ -92,10 +93,7 @@ export function getFirstVisibleMinute(
   blocks: readonly DayBlock[],
   currentMinute: number | null,
 ): number {
-  if (blocks.length === 0) {
-    return DEFAULT_FIRST_MINUTE;
-  }
-  const starts = blocks.map(block => block.startMinute);
+  const starts = blocks.length > 0 ? blocks.map(block => block.startMinute) : DEFAULT_START_MINUTES;
   const recentMinute = Math.min(currentMinute ?? 0, Math.max(...starts)) - VISIBLE_PAST_MINUTES;
   const minute = Math.max(Math.min(...starts), recentMinute);
   return minute - (minute % MINUTES_PER_HOUR);

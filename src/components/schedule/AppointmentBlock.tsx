@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radii, spacing, tones } from '../../constants/theme';
 import { useFormatter } from '../../context/FormatterContext';
+import { isBlocking } from '../../domain/appointments';
 import type { DayBlock } from '../../domain/dayLayout';
+import { MINUTES_PER_HOUR } from '../../domain/periods';
 import { toWallClock } from '../../helpers/calendar';
 import { getFirstName, getInitials, joinCaption } from '../../helpers/text';
 import { useRecordSyncState } from '../../hooks/useQueue';
@@ -15,6 +17,7 @@ import { STATUS_APPEARANCES, useAppointmentTexts } from './appointmentAppearance
 const SYNC_ICONS = { waiting: 'cloud-upload-outline', failed: 'alert-circle-outline' } as const;
 /** The screen width, at normal text size, from which a week's column fits a first name. */
 const FIRST_NAME_MINIMUM_WIDTH = 375;
+const COMPACT_RADIUS = 8;
 
 interface Props {
   block: DayBlock;
@@ -61,23 +64,35 @@ export function AppointmentBlock({ block, minuteHeight, isCompact, onPress }: Pr
       <Touchable
         aria-label={joinCaption(name, caption, statusText, dayText)}
         onPress={() => onPress()}
-        style={[styles.block, isCompact ? styles.compact : styles.wide, { backgroundColor: tint }]}
+        style={[
+          styles.block,
+          { backgroundColor: tint, borderRadius: isCompact ? COMPACT_RADIUS : radii.input },
+          !isBlocking(appointment) && [styles.freed, { borderColor: color }],
+        ]}
       >
-        {isCompact ? (
-          <AppText variant="smallLabel" numberOfLines={1} style={nameStyle}>
-            {fitsFirstName ? getFirstName(name) : getInitials(name)}
-          </AppText>
-        ) : (
-          <View style={styles.texts}>
-            <AppText variant="bodyStrong" numberOfLines={1} style={nameStyle}>
-              {name}
+        <View
+          style={[
+            styles.label,
+            isCompact ? styles.compact : styles.wide,
+            { maxHeight: MINUTES_PER_HOUR * minuteHeight },
+          ]}
+        >
+          {isCompact ? (
+            <AppText variant="smallLabel" numberOfLines={1} style={nameStyle}>
+              {fitsFirstName ? getFirstName(name) : getInitials(name)}
             </AppText>
-            <AppText variant="small" numberOfLines={1} style={{ color }}>
-              {caption}
-            </AppText>
-          </View>
-        )}
-        <Icon name={icon} size={isCompact ? 13 : 20} color={color} />
+          ) : (
+            <View style={styles.texts}>
+              <AppText variant="bodyStrong" numberOfLines={1} style={nameStyle}>
+                {name}
+              </AppText>
+              <AppText variant="small" numberOfLines={1} style={{ color }}>
+                {caption}
+              </AppText>
+            </View>
+          )}
+          <Icon name={icon} size={isCompact ? 13 : 20} color={color} />
+        </View>
       </Touchable>
     </View>
   );
@@ -85,14 +100,12 @@ export function AppointmentBlock({ block, minuteHeight, isCompact, onPress }: Pr
 
 const styles = StyleSheet.create({
   frame: { position: 'absolute', padding: 1 },
-  block: { flex: 1, alignItems: 'center', overflow: 'hidden' },
-  wide: {
-    paddingHorizontal: spacing.card,
-    flexDirection: 'row',
-    gap: spacing.xs,
-    borderRadius: radii.input,
-  },
-  compact: { justifyContent: 'center', borderRadius: 8 },
+  block: { flex: 1, overflow: 'hidden' },
+  freed: { borderWidth: 1, borderStyle: 'dashed' },
+  /** Fills at most the first hour, so that a long appointment is named where it starts. */
+  label: { flex: 1, alignItems: 'center' },
+  wide: { paddingHorizontal: spacing.card, flexDirection: 'row', gap: spacing.xs },
+  compact: { justifyContent: 'center' },
   texts: { flex: 1 },
   cancelled: { textDecorationLine: 'line-through' },
 });

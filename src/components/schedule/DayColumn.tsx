@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../constants/theme';
@@ -31,16 +32,13 @@ interface Props extends GridHandlers {
   isCompact: boolean;
 }
 
-function NowLine({ minuteHeight }: { minuteHeight: number }) {
+function NowMarker({ part, minuteHeight }: { part: 'nowLine' | 'nowDot'; minuteHeight: number }) {
   const { time } = toWallClock(useCurrentMinute(), useFormatter().timeZone);
-  return (
-    <View style={[styles.nowLine, { top: toMinuteOfDay(time) * minuteHeight }]}>
-      <View style={styles.nowDot} />
-    </View>
-  );
+  return <View style={[styles.now, styles[part], { top: toMinuteOfDay(time) * minuteHeight }]} />;
 }
 
-export function DayColumn({
+/** Memoised, so that opening an appointment's sheet does not render the grid again. */
+export const DayColumn = memo(function DayColumn({
   day,
   minuteHeight,
   isCompact,
@@ -69,6 +67,8 @@ export function DayColumn({
           ]}
         />
       ))}
+      {/* Under the blocks, because a line across a name would read as cancelled. */}
+      {day.date === today && <NowMarker part="nowLine" minuteHeight={minuteHeight} />}
       {day.blocks.map(block => (
         <AppointmentBlock
           key={block.appointment.id}
@@ -78,30 +78,17 @@ export function DayColumn({
           onPress={() => onPressAppointment(block.appointment)}
         />
       ))}
-      {day.date === today && <NowLine minuteHeight={minuteHeight} />}
+      {day.date === today && <NowMarker part="nowDot" minuteHeight={minuteHeight} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   column: { flex: 1 },
   compactColumn: { borderLeftWidth: 1, borderLeftColor: colors.divider },
   hourSlot: { borderTopWidth: 1, borderTopColor: colors.divider },
   pressedSlot: { backgroundColor: colors.primaryTint },
-  nowLine: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    height: 2,
-    justifyContent: 'center',
-    backgroundColor: colors.danger,
-    pointerEvents: 'none',
-  },
-  nowDot: {
-    width: 8,
-    height: 8,
-    marginLeft: -4,
-    borderRadius: radii.pill,
-    backgroundColor: colors.danger,
-  },
+  now: { position: 'absolute', left: 0, backgroundColor: colors.danger, pointerEvents: 'none' },
+  nowLine: { right: 0, height: 2, marginTop: -1 },
+  nowDot: { width: 8, height: 8, marginTop: -4, borderRadius: radii.pill },
 });

@@ -40,10 +40,15 @@ export function WeekDaySelector({ days, selectedDate, onSelect, onSwipe }: Props
               isSelected && t('schedule.selected'),
             )}
             onPress={() => onSelect(date)}
-            style={styles.cell}
+            style={[styles.cell, selectedDate !== null && styles.spacedCell]}
           >
             <View
-              style={[styles.day, date === today && styles.today, isSelected && styles.selected]}
+              style={[
+                styles.day,
+                selectedDate !== null && styles.card,
+                date === today && styles.today,
+                isSelected && styles.selected,
+              ]}
             >
               <AppText variant="small" color={isSelected ? 'onPrimary' : 'secondaryText'}>
                 {hasLargeText ? weekday.charAt(0) : weekday}
@@ -70,15 +75,16 @@ const CELL_PADDING = 2;
 const styles = StyleSheet.create({
   selector: { marginHorizontal: -CELL_PADDING },
   columnHeads: { marginLeft: HOUR_LABEL_WIDTH },
-  cell: { flex: 1, paddingHorizontal: CELL_PADDING },
+  cell: { flex: 1 },
+  spacedCell: { paddingHorizontal: CELL_PADDING },
   day: {
     paddingVertical: 6,
     alignItems: 'center',
     borderWidth: 1,
-    borderColor: colors.cardBorder,
+    borderColor: 'transparent',
     borderRadius: radii.input,
-    backgroundColor: colors.card,
   },
+  card: { borderColor: colors.cardBorder, backgroundColor: colors.card },
   today: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   dot: { width: 6, height: 6, marginTop: 2, borderRadius: radii.pill },

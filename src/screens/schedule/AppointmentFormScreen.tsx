@@ -15,11 +15,13 @@ import { useFeedback } from '../../context/FeedbackContext';
 import { useFormatter } from '../../context/FormatterContext';
 import { useSyncClient } from '../../context/SessionContext';
 import { isBlocking } from '../../domain/appointments';
+import type { WallClock } from '../../helpers/calendar';
 import { useAction } from '../../hooks/useAction';
 import { useOpenedRecord } from '../../hooks/useOpenedRecord';
 import { useRecord } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../types/navigation';
 import type { Appointment } from '../../types/records';
+import { FollowUpChoices } from './FollowUpChoices';
 import { SlotConflict } from './SlotConflict';
 import { useAppointmentForm, type AppointmentFormOptions } from './useAppointmentForm';
 
@@ -40,6 +42,9 @@ function AppointmentForm({ original, params }: Omit<AppointmentFormOptions, 'onS
       navigation.goBack();
     },
   });
+
+  const selectStart = (start: WallClock) =>
+    void form.formik.setValues({ ...form.values, ...start });
 
   const deletion = useAction(async (appointment: Appointment) => {
     const isConfirmed = await askConfirmation({
@@ -64,6 +69,13 @@ function AppointmentForm({ original, params }: Omit<AppointmentFormOptions, 'onS
     >
       <FormSection title={t('schedule.form.booking')} icon="calendar-clock-outline">
         <FormPatient isLocked={original !== null} />
+        {!original && !params.time && (
+          <FollowUpChoices
+            patientId={form.values.patientId}
+            start={form.values}
+            onSelectStart={selectStart}
+          />
+        )}
         <Columns minimumWidth={130}>
           <FormDateTime name="date" mode="date" label={t('schedule.form.date')} />
           <FormDateTime
@@ -74,11 +86,7 @@ function AppointmentForm({ original, params }: Omit<AppointmentFormOptions, 'onS
           />
         </Columns>
         {slot && isBlocking(form.values) && (
-          <SlotConflict
-            slot={slot}
-            appointmentId={original?.id}
-            onSelectStart={start => void form.formik.setValues({ ...form.values, ...start })}
-          />
+          <SlotConflict slot={slot} appointmentId={original?.id} onSelectStart={selectStart} />
         )}
       </FormSection>
       <FormSection title={t('schedule.form.details')} icon="clipboard-text-outline">

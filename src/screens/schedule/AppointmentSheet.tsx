@@ -9,10 +9,11 @@ import { AppointmentStatusChip } from '../../components/schedule/AppointmentStat
 import { UnsentMark } from '../../components/sync/UnsentMark';
 import { spacing } from '../../constants/theme';
 import { useFormatter } from '../../context/FormatterContext';
-import { isBlocking } from '../../domain/appointments';
+import { getEnd, isBlocking } from '../../domain/appointments';
 import { getPaymentStatus, listLinkedPayments } from '../../domain/payments';
 import { toWallClock } from '../../helpers/calendar';
 import { joinCaption } from '../../helpers/text';
+import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useQueue } from '../../hooks/useQueue';
 import { usePatientRecords, useRecord } from '../../hooks/useRecords';
 import { hasLostSlot } from '../../sync/appointmentWrites';
@@ -37,6 +38,8 @@ export function AppointmentSheet({ appointment: opened, onClose }: Props) {
   const needsNewTime = hasLostSlot(useQueue(), id);
   const { status } = appointment;
   const isScheduled = status === 'scheduled';
+  const now = useCurrentMinute();
+  const hasEnded = Date.parse(getEnd(appointment)) <= now;
 
   const editAction: MenuAction = {
     label: t(needsNewTime ? 'schedule.chooseAnotherTime' : 'schedule.actions.edit'),
@@ -64,21 +67,28 @@ export function AppointmentSheet({ appointment: opened, onClose }: Props) {
       onPress: () => navigation.navigate('PaymentDetail', { patientId, paymentId: payment.id }),
     },
     !isScheduled && {
+      label: t('schedule.actions.bookAgain'),
+      icon: 'calendar-plus',
+      onPress: actions.bookAgain,
+    },
+    !isScheduled && {
       label: t(`schedule.actions.${status === 'attended' ? 'undoAttended' : 'reinstate'}`),
       icon: 'undo-variant',
       onPress: () => actions.changeStatus('scheduled'),
     },
-    !isBlocking(appointment) && {
-      label: t('schedule.actions.bookSameTime'),
-      icon: 'calendar-plus',
-      onPress: actions.bookSameTime,
-    },
+    !isBlocking(appointment) &&
+      !hasEnded && {
+        label: t('schedule.actions.bookSameTime'),
+        icon: 'account-switch-outline',
+        onPress: actions.bookSameTime,
+      },
     editAction,
-    isScheduled && {
-      label: t('schedule.actions.sendReminder'),
-      icon: 'message-text-outline',
-      onPress: actions.sendReminder,
-    },
+    isScheduled &&
+      !hasEnded && {
+        label: t('schedule.actions.sendReminder'),
+        icon: 'message-text-outline',
+        onPress: actions.sendReminder,
+      },
     !isPatientOpen && {
       label: t('schedule.actions.openPatient'),
       icon: 'account-outline',

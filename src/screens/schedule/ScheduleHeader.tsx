@@ -8,6 +8,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Touchable } from '../../components/Touchable';
 import { spacing, TOUCH_TARGET } from '../../constants/theme';
 import { useFormatter } from '../../context/FormatterContext';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { CalendarDate } from '../../types/records';
 
 const VIEWS = ['day', 'week'] as const;
@@ -28,6 +29,7 @@ export function ScheduleHeader({ date, view, onChangeDate, onChangeView }: Props
   const { t } = useTranslation();
   const { today, formatDate } = useFormatter();
   const { width, fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const [isPickingDate, setIsPickingDate] = useState(false);
   const year = date.slice(0, 4);
   const title = today.startsWith(year)
@@ -40,12 +42,12 @@ export function ScheduleHeader({ date, view, onChangeDate, onChangeView }: Props
         onPress={() => setIsPickingDate(true)}
         style={styles.title}
       >
-        <AppText variant={width < LARGE_TITLE_MINIMUM_WIDTH ? 'title' : 'largeTitle'}>
+        <AppText variant={width / fontScale < LARGE_TITLE_MINIMUM_WIDTH ? 'title' : 'largeTitle'}>
           {title}
         </AppText>
         <Icon name="chevron-down" />
       </Touchable>
-      <View style={{ width: VIEW_SWITCH_WIDTH * fontScale }}>
+      <View style={{ width: hasLargeText ? '100%' : VIEW_SWITCH_WIDTH * fontScale }}>
         <SegmentedControl
           options={VIEWS.map(value => ({ value, label: t(`schedule.view.${value}`) }))}
           value={view}

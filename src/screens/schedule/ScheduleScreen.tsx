@@ -1,6 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -17,7 +17,7 @@ import { addDays } from '../../helpers/calendar';
 import { useAppointments } from '../../hooks/useAppointments';
 import { useIsDownloading } from '../../hooks/useRecords';
 import type { PracticeTabRoutes } from '../../types/navigation';
-import type { Appointment, CalendarDate } from '../../types/records';
+import type { Appointment, CalendarDate, ClockTime } from '../../types/records';
 import { AppointmentSheet } from './AppointmentSheet';
 import { ScheduleHeader, type ScheduleView } from './ScheduleHeader';
 
@@ -49,6 +49,20 @@ export function ScheduleScreen({ route, navigation: tabNavigation }: Props) {
     tabNavigation.setParams({ date: newDate === today ? undefined : newDate });
   }
 
+  // When the day changes, only a date that is still ahead stays chosen.
+  const handleNewDay = useEffectEvent(() => {
+    if (route.params?.date && route.params.date <= today) {
+      showDate(today);
+    }
+  });
+  useEffect(() => handleNewDay(), [today]);
+
+  const bookSlot = useCallback(
+    (slotDate: CalendarDate, time: ClockTime) =>
+      navigation.navigate('AppointmentForm', { date: slotDate, time }),
+    [navigation],
+  );
+
   return (
     <Screen
       header={
@@ -76,9 +90,7 @@ export function ScheduleScreen({ route, navigation: tabNavigation }: Props) {
             days={visibleDays}
             onSwipe={direction => showDate(addDays(date, direction * visibleDays.length))}
             onPressAppointment={setOpenedAppointment}
-            onPressSlot={(slotDate, time) =>
-              navigation.navigate('AppointmentForm', { date: slotDate, time })
-            }
+            onPressSlot={bookSlot}
           />
           {visibleDays.every(day => day.blocks.length === 0) && (
             <View style={styles.hint}>

@@ -36,6 +36,7 @@ export function useAppointmentActions(appointment: Appointment) {
     sendReminder,
     openForm: () => navigation.navigate('AppointmentForm', { patientId, appointmentId }),
     openPatient: () => navigation.navigate('PatientDetail', { patientId }),
+    bookAgain: () => navigation.navigate('AppointmentForm', { patientId }),
     bookSameTime: () => navigation.navigate('AppointmentForm', { date, time }),
     startConsultation: () => navigation.navigate('Consultation', { patientId, appointmentId }),
   };

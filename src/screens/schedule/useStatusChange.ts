@@ -9,7 +9,7 @@ import { getPrimaryCollection } from '../../sync/collections';
 import type { Appointment } from '../../types/records';
 import { useAppointmentSaving } from './useAppointmentSaving';
 
-/** Returns an action that saves a status and reports it in a toast that links to the next step. */
+/** Returns an action that saves a status and reports it in a toast, with its payment or Undo. */
 export function useStatusChange() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -28,17 +28,31 @@ export function useStatusChange() {
     );
   }
 
-  return useAction(async (appointment: Appointment, status: AppointmentStatus) => {
-    if ((await saveAppointment(appointment, { ...appointment, status })) === 'slotTaken') {
-      const params = { patientId: appointment.patientId, appointmentId: appointment.id };
-      const action = {
-        label: t('common.edit'),
-        onPress: () => navigation.navigate('AppointmentForm', params),
-      };
-      showToast(t('schedule.slotTaken'), { tone: 'danger', action });
-      return;
+  async function loadNextAction(original: Appointment, status: AppointmentStatus) {
+    if (status === 'attended') {
+      return loadPaymentAction(original);
     }
-    const action = status === 'attended' ? await loadPaymentAction(appointment) : undefined;
-    showToast(t(`schedule.statusChanged.${status}`), { action });
-  }).run;
+    if (status !== 'scheduled') {
+      const onPress = () => changeStatus({ ...original, status }, original.status);
+      return { label: t('common.undo'), onPress };
+    }
+  }
+
+  const { run: changeStatus } = useAction(
+    async (appointment: Appointment, status: AppointmentStatus): Promise<void> => {
+      if ((await saveAppointment(appointment, { ...appointment, status })) === 'slotTaken') {
+        const params = { patientId: appointment.patientId, appointmentId: appointment.id };
+        const action = {
+          label: t('common.edit'),
+          onPress: () => navigation.navigate('AppointmentForm', params),
+        };
+        showToast(t('schedule.slotTaken'), { tone: 'danger', action });
+        return;
+      }
+      const action = await loadNextAction(appointment, status);
+      showToast(t(`schedule.statusChanged.${status}`), { action });
+    },
+  );
+
+  return changeStatus;
 }
