@@ -9,6 +9,11 @@ export const home = {
     noneTitle: 'Your schedule is clear',
     noneMessage: 'Nothing is booked for the next {{days}} days.',
   },
+  unmarked: { title: 'Attendance to mark', count: '{{listedCount}} of {{totalCount}}' },
+  notDownloaded: {
+    title: 'Your practice has not downloaded yet',
+    message: 'It needs a connection once. After that, this phone works without a signal.',
+  },
   welcome: {
     title: 'Welcome to Alecrim',
     message: 'Start with a patient. Your appointments and payments will then appear here.',
@@ -16,9 +21,9 @@ export const home = {
   },
   steps: {
     title: 'Set up your practice',
-    done: 'Done',
-    settings: { title: 'Set your price', caption: 'It fills in every new appointment' },
-    foods: { title: 'Add your foods', caption: 'Meal plans are built from them' },
+    consultations: { title: 'Set your price', caption: 'It fills in every new appointment' },
+    profile: { title: 'Add your register number', caption: 'It is printed on plans and receipts' },
+    pix: { title: 'Add your Pix key', caption: 'Each payment then gets a QR code' },
   },
   create: {
     patient: 'Patient',

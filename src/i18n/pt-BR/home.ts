@@ -11,6 +11,11 @@ export const home: typeof en.home = {
     noneTitle: 'Sua agenda está livre',
     noneMessage: 'Nada marcado para os próximos {{days}} dias.',
   },
+  unmarked: { title: 'Presenças a registrar', count: '{{listedCount}} de {{totalCount}}' },
+  notDownloaded: {
+    title: 'Seus dados ainda não foram baixados',
+    message: 'É preciso ter conexão só na primeira vez. Depois, este celular funciona sem sinal.',
+  },
   welcome: {
     title: 'Boas-vindas ao Alecrim',
     message: 'Comece por um paciente. Depois, suas consultas e pagamentos aparecem aqui.',
@@ -18,9 +23,9 @@ export const home: typeof en.home = {
   },
   steps: {
     title: 'Prepare seu consultório',
-    done: 'Feito',
-    settings: { title: 'Defina seu preço', caption: 'Ele preenche cada novo agendamento' },
-    foods: { title: 'Adicione alimentos', caption: 'Os planos são montados com eles' },
+    consultations: { title: 'Defina o preço da consulta', caption: 'Já vem preenchido ao agendar' },
+    profile: { title: 'Informe seu registro', caption: 'Aparece nos planos e recibos' },
+    pix: { title: 'Informe sua chave Pix', caption: 'Cada cobrança ganha um QR code' },
   },
   create: {
     patient: 'Paciente',

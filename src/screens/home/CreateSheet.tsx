@@ -6,6 +6,7 @@ import { Columns } from '../../components/Columns';
 import { PatientPickerSheet } from '../../components/patients/PatientPickerSheet';
 import { Sheet, type CloseSheet } from '../../components/Sheet';
 import { spacing } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 
 const CHOICES = [
   { name: 'patient', icon: 'account-plus-outline', route: 'PatientForm' },
@@ -22,6 +23,7 @@ type PatientRoute = Extract<CreationRoute, 'Consultation' | 'AssessmentForm'>;
 export function CreateSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const [patientRoute, setPatientRoute] = useState<PatientRoute | null>(null);
   /** Keeps this component mounted between the closing of the menu and the patient picker. */
   const isAwaitingPatient = useRef(false);
@@ -52,7 +54,7 @@ export function CreateSheet({ onClose }: { onClose(): void }) {
   return (
     <Sheet title={t('tabs.create')} onClose={handleMenuClose}>
       {closeSheet => (
-        <Columns minimumWidth={100} gap={spacing.sm}>
+        <Columns minimumWidth={hasLargeText ? 84 : 100} gap={spacing.sm}>
           {CHOICES.map(({ name, icon, route }) => (
             <ActionTile
               key={name}

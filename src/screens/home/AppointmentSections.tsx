@@ -12,7 +12,16 @@ import { joinCaption } from '../../helpers/text';
 import { useRecord } from '../../hooks/useRecords';
 import type { Appointment } from '../../types/records';
 
-function TodayRow({ appointment, onPress }: { appointment: Appointment; onPress(): void }) {
+const UNMARKED_ROW_LIMIT = 3;
+
+interface RowProps {
+  appointment: Appointment;
+  /** Without it, the row ends in a chevron. */
+  hasStatus?: boolean;
+  onPress(): void;
+}
+
+function AppointmentRow({ appointment, hasStatus, onPress }: RowProps) {
   const { t } = useTranslation();
   const { today, timeZone, formatDayAndTime } = useFormatter();
   const name = useRecord('patients', appointment.patientId)?.name ?? '';
@@ -25,7 +34,8 @@ function TodayRow({ appointment, onPress }: { appointment: Appointment; onPress(
         t(`schedule.type.${appointment.type}`),
       )}
       leading={<Avatar name={name} />}
-      trailing={<AppointmentStatusChip status={appointment.status} />}
+      trailing={hasStatus && <AppointmentStatusChip status={appointment.status} />}
+      hasChevron={!hasStatus}
       onPress={onPress}
     >
       <UnsentMark recordId={appointment.id} />
@@ -46,12 +56,15 @@ export function TodaySection({ appointments, onPressAppointment }: Props) {
       <SectionTitle
         title={t('common.today')}
         detail={t('tabs.schedule')}
-        onPressDetail={() => navigation.navigate('PracticeTabs', { screen: 'Schedule' })}
+        onPressDetail={() =>
+          navigation.navigate('PracticeTabs', { screen: 'Schedule', params: {} })
+        }
       />
       <RowGroup>
         {appointments.map(appointment => (
-          <TodayRow
+          <AppointmentRow
             key={appointment.id}
+            hasStatus
             appointment={appointment}
             onPress={() => onPressAppointment(appointment)}
           />
@@ -62,6 +75,34 @@ export function TodaySection({ appointments, onPressAppointment }: Props) {
             leading={<IconDisc icon="calendar-check-outline" />}
           />
         )}
+      </RowGroup>
+    </>
+  );
+}
+
+/** Past appointments that are still scheduled, and so were never billed. Empty without any. */
+export function UnmarkedSection({ appointments, onPressAppointment }: Props) {
+  const { t } = useTranslation();
+  const totalCount = appointments.length;
+  if (totalCount === 0) {
+    return null;
+  }
+  const listed = appointments.slice(0, UNMARKED_ROW_LIMIT);
+  const countText = t('home.unmarked.count', { listedCount: listed.length, totalCount });
+  return (
+    <>
+      <SectionTitle
+        title={t('home.unmarked.title')}
+        detail={totalCount > listed.length ? countText : undefined}
+      />
+      <RowGroup>
+        {listed.map(appointment => (
+          <AppointmentRow
+            key={appointment.id}
+            appointment={appointment}
+            onPress={() => onPressAppointment(appointment)}
+          />
+        ))}
       </RowGroup>
     </>
   );
