@@ -1,6 +1,7 @@
 export const auth = {
   createAccount: 'Create account',
   signIn: 'Sign in',
+  hasAccount: 'I already have an account',
   welcomeBack: 'Welcome back',
   yourAccount: 'Your account',
   name: 'Name',
@@ -22,7 +23,7 @@ export const auth = {
     title: 'Reset password',
     message: 'We will e-mail you a link to choose a new one.',
     send: 'Send link',
-    sentTitle: 'Check your e-mail',
+    sentTitle: 'Check your inbox',
     sentMessage: 'If {{email}} has an account, a link is on its way. It works for one hour.',
     backToSignIn: 'Back to sign in',
   },

@@ -16,7 +16,7 @@ export const settings = {
   registerNumberMissing: 'Add your register number',
   consultationsIntroduction: 'New appointments start with these. You can change them in each one.',
   currencyHint: 'Existing amounts are not converted',
-  timeZoneHint: 'Your schedule and “today” follow it',
+  timeZoneHint: 'Your schedule and due dates follow it',
   timeZoneUnsupported: 'This phone does not know that time zone. Choose a nearby city.',
   unsentCount_one: '{{count}} change not sent yet',
   unsentCount_other: '{{count}} changes not sent yet',

@@ -3,6 +3,7 @@ import type * as en from '../en/auth';
 export const auth: typeof en.auth = {
   createAccount: 'Criar conta',
   signIn: 'Entrar',
+  hasAccount: 'Já tenho uma conta',
   welcomeBack: 'Que bom ver você',
   yourAccount: 'Sua conta',
   name: 'Nome',

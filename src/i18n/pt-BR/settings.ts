@@ -19,7 +19,7 @@ export const settings: typeof en.settings = {
   consultationsIntroduction:
     'Novos agendamentos começam com estes valores. Você pode mudá-los em cada um.',
   currencyHint: 'Os valores existentes não são convertidos',
-  timeZoneHint: 'Define a agenda e o “hoje”',
+  timeZoneHint: 'Vale para a agenda e os vencimentos',
   timeZoneUnsupported: 'Este celular não conhece esse fuso. Escolha uma cidade próxima.',
   unsentCount_one: '{{count}} alteração ainda não enviada',
   unsentCount_other: '{{count}} alterações ainda não enviadas',

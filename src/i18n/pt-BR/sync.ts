@@ -56,7 +56,7 @@ export const sync: typeof en.sync = {
     too_large: { title: 'Grande demais.', message: 'Edite e encurte o texto.' },
     other: { title: 'Não aceito.', message: 'Edite ou tente de novo.' },
   },
-  offline: 'Sem conexão — as alterações serão enviadas',
+  offline: 'Offline — alterações serão enviadas',
   problem: {
     server: 'Servidor sem resposta — as alterações serão enviadas',
     storage: 'Sincronização pausada — libere espaço no celular',

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
+import { Button } from '../../components/Button';
 import { FormInviteCode, useInviteCodeSchema } from '../../components/companion/FormInviteCode';
 import { FormChoice } from '../../components/form/FormChoice';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -13,10 +14,11 @@ import { useForm } from '../../hooks/useForm';
 import { hasErrorCode } from '../../services/apiError';
 import { signUp } from '../../services/auth.service';
 import { LIMITS } from '../../types/generated/limits';
+import type { ScreenProps } from '../../types/navigation';
 
 const ROLES = ['nutritionist', 'patient'] as const;
 
-export function SignUpScreen() {
+export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
   const { t } = useTranslation();
   const session = useAccountSession();
   const { deviceLocale } = useAdapters();
@@ -78,6 +80,11 @@ export function SignUpScreen() {
         />
         {isPatient && <FormInviteCode />}
       </FormSection>
+      <Button
+        variant="text"
+        label={t('auth.hasAccount')}
+        onPress={() => navigation.replace('SignIn')}
+      />
     </FormScreen>
   );
 }

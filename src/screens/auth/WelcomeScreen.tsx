@@ -10,6 +10,7 @@ import { Notice } from '../../components/Notice';
 import { SPRIG_PATH } from '../../constants/sprig';
 import { colors, spacing } from '../../constants/theme';
 import { useAccountSession } from '../../context/SessionContext';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { ScreenProps } from '../../types/navigation';
 
 /** The name is a logo, so it keeps its size when the system text grows. */
@@ -43,6 +44,7 @@ function Poster() {
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   const isFocused = useIsFocused();
   const reason = useStore(useAccountSession().state, state =>
     state.status === 'signedOut' ? state.reason : null,
@@ -63,7 +65,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         </AppText>
       </View>
       <View style={[styles.actions, { paddingBottom: insets.bottom + spacing.md }]}>
-        <AppText variant="largeTitle">{t('auth.welcome.title')}</AppText>
+        <AppText variant={hasLargeText ? 'heading' : 'largeTitle'}>
+          {t('auth.welcome.title')}
+        </AppText>
         <AppText color="secondaryText" style={styles.message}>
           {t('auth.welcome.message')}
         </AppText>

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormField } from '../../components/form/Form';
 import { PickerField } from '../../components/form/PickerField';
-import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { SearchSheet } from '../../components/SearchSheet';
 import TIME_ZONES from '../../constants/timeZones.json';
@@ -55,7 +54,7 @@ function SearchableField({ name, deviceId, ids, describe }: FieldProps) {
             <ListRow
               title={title}
               caption={caption}
-              trailing={id === value && <Icon name="check" />}
+              isSelected={id === value}
               onPress={() => closeSheet(() => setValue(id))}
             />
           )}

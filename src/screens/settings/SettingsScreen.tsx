@@ -9,6 +9,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { usePendingRecordingCount } from '../../context/ConsultationContext';
 import { useFormatter } from '../../context/FormatterContext';
 import { useWorkspace } from '../../context/SessionContext';
+import { PIX_CURRENCY } from '../../domain/pix';
 import { joinCaption } from '../../helpers/text';
 import { getCityName } from '../../helpers/timeZoneNames';
 import { useQueue } from '../../hooks/useQueue';
@@ -54,13 +55,15 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             hasChevron
             onPress={openSection('consultations')}
           />
-          <ListRow
-            title={t('settings.pix')}
-            caption={profile.pixKey || t('settings.pixMissing')}
-            leading={<IconDisc icon="qrcode" />}
-            hasChevron
-            onPress={openSection('pix')}
-          />
+          {profile.currency === PIX_CURRENCY && (
+            <ListRow
+              title={t('settings.pix')}
+              caption={profile.pixKey || t('settings.pixMissing')}
+              leading={<IconDisc icon="qrcode" />}
+              hasChevron
+              onPress={openSection('pix')}
+            />
+          )}
           <ListRow
             title={t('settings.region')}
             caption={joinCaption(profile.currency, getCityName(profile.timeZone))}
