@@ -20,6 +20,13 @@ test('signing in downloads the practice', async ({ phone, demo }) => {
   await phone.expectText('Bruno Lima');
 });
 
+test('sign-up leads to sign-in', async ({ phone }) => {
+  await phone.launch();
+  await phone.tap('Create account');
+  await phone.tap('I already have an account');
+  await phone.expectText('Welcome back');
+});
+
 test('the mailed link sets a new password', async ({ phone, account }) => {
   const { email } = account.credentials.user;
   await phone.launch();

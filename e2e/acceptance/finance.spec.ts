@@ -1,7 +1,12 @@
 import type { ApiSession } from '../../dev/seed/apiSession';
 import type { Payment } from '../../src/types/records';
 import { expect, test } from '../support/fixtures';
-import { createAppointment, createPatient, getDate } from '../support/practiceRecords';
+import {
+  createAppointment,
+  createPatient,
+  getDate,
+  updateProfile,
+} from '../support/practiceRecords';
 
 async function createPayment(account: ApiSession, overrides: Partial<Payment> = {}) {
   const { id: patientId } = await createPatient(account);
@@ -11,11 +16,6 @@ async function createPayment(account: ApiSession, overrides: Partial<Payment> = 
     dueDate: getDate(),
     ...overrides,
   });
-}
-
-function updateProfile(account: ApiSession, changes: Record<string, string>) {
-  const { user } = account.credentials;
-  return account.saveRecord('profiles', { ...user, ...changes }, user.id);
 }
 
 const pollPayments = (account: ApiSession) =>

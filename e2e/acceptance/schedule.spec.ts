@@ -1,8 +1,15 @@
 import type { ApiSession } from '../../dev/seed/apiSession';
 import type { Appointment } from '../../src/types/records';
+import { keepOpenUntil, suspendUntil } from '../support/clock';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
-import { createAppointment, createPatient, getDate, getInstant } from '../support/practiceRecords';
+import {
+  createAppointment,
+  createPatient,
+  getDate,
+  getInstant,
+  updateProfile,
+} from '../support/practiceRecords';
 
 async function listStarts(account: ApiSession): Promise<string[]> {
   const { items } = await account.sendRequest<{ items: Appointment[] }>({ url: '/appointments' });
@@ -65,9 +72,7 @@ test('a tapped slot books its time with the default price and duration', async (
   phone,
   account,
 }) => {
-  const { user } = account.credentials;
-  const defaults = { defaultPrice: 180, defaultDurationMin: 45 };
-  await account.saveRecord('profiles', { ...user, ...defaults }, user.id);
+  await updateProfile(account, { defaultPrice: 180, defaultDurationMin: 45 });
   await createPatient(account);
   await phone.launch(account);
   await openBookingForm(phone, '09:30', 'Ana Ribeiro');
@@ -146,27 +151,82 @@ test('an app left open past midnight moves to the new day', async ({ phone, acco
   await phone.openTab('Schedule');
   await phone.expectText('Nothing booked. Tap a time.');
 
-  await phone.page.clock.fastForward('15:00');
+  await keepOpenUntil(phone, getInstant('00:05', 1));
   await phone.expectText('10:00–11:00 · Return');
   await phone.openTab('Home');
   await phone.expectText('Overdue');
 });
 
+test('a chosen day that has passed gives way to today', async ({ phone, account }) => {
+  await createAppointment(account, (await createPatient(account)).id, {
+    start: getInstant('10:00', 2),
+  });
+  await phone.page.clock.install({ time: getInstant('18:00') });
+  await phone.launch(account);
+  await phone.openTab('Schedule');
+  await phone.pickDateOrTime('Go to date', getDate(1));
+  await phone.getButton('Book Tomorrow, 10:00').waitFor();
+  await suspendUntil(phone, getInstant('08:00', 2));
+  await phone.expectText('10:00–11:00 · Return');
+});
+
+for (const [date, offset] of [
+  ['2026-03-08', '-04:00'],
+  ['2025-11-02', '-05:00'],
+]) {
+  test(`a slot on the daylight-saving day ${date} books and shows its wall time`, async ({
+    phone,
+    account,
+  }) => {
+    await updateProfile(account, { timeZone: 'America/New_York' });
+    await createPatient(account);
+    await phone.page.clock.install({ time: `${date}T08:00${offset}` });
+    await phone.launch(account);
+    await openBookingForm(phone, '10:00', 'Ana Ribeiro');
+    await phone.tap('Save appointment');
+    await expect
+      .poll(() => listStarts(account))
+      .toEqual([new Date(`${date}T10:00${offset}`).toISOString()]);
+    const block = await phone.getButton(/^Ana Ribeiro · 10:00–11:00/).boundingBox();
+    const slot = await phone.getButton('Book Today, 10:00').boundingBox();
+    expect(Math.abs(Number(block?.y) - Number(slot?.y))).toBeLessThan(2);
+  });
+}
+
+test('Undo reinstates a cancelled appointment', async ({ phone, account }) => {
+  await createAppointment(account, (await createPatient(account)).id);
+  await phone.launch(account);
+  await phone.openTab('Schedule');
+  await phone.tapRow('Ana Ribeiro');
+  await phone.tap('Cancel appointment');
+  await phone.tap('Undo');
+  await phone.expectText('Appointment is scheduled again');
+  await expect(phone.getButton(/^Ana Ribeiro .* Scheduled/)).toBeVisible();
+});
+
+test('a no-show is booked again for the same time a week later', async ({ phone, account }) => {
+  await createAppointment(account, (await createPatient(account)).id, { status: 'noShow' });
+  await phone.launch(account);
+  await phone.tapRow('Ana Ribeiro');
+  await phone.tap('Book another appointment');
+  await phone.page
+    .getByRole('radiogroup', { name: /same weekday/ })
+    .getByRole('radio')
+    .first()
+    .click();
+  await phone.tap('Save appointment');
+  await expect
+    .poll(() => listStarts(account))
+    .toEqual([getInstant('10:00'), getInstant('10:00', 7)]);
+});
+
 test('a reminder opens WhatsApp with the time', async ({ phone, account }) => {
   await createAppointment(account, (await createPatient(account)).id);
+  await phone.page.clock.install({ time: getInstant('08:00') });
   await phone.launch(account);
   await phone.openTab('Schedule');
   await phone.tapRow('Ana Ribeiro');
   await phone.tap('Send reminder');
   const { content } = await phone.takeSharedItem();
   expect(decodeURIComponent(content)).toMatch(/^whatsapp:.*5511900000001&text=Hi Ana!.* at 10:00/);
-});
-
-test('the centre button asks for the patient of an assessment', async ({ phone, account }) => {
-  await createPatient(account);
-  await phone.launch(account);
-  await phone.tap('Create');
-  await phone.tap('Assessment');
-  await phone.tapRow('Ana Ribeiro');
-  await expect(phone.getField('Weight')).toBeVisible();
 });

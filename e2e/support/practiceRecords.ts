@@ -1,6 +1,12 @@
 import { DEMO_TIME_ZONE, type ApiSession } from '../../dev/seed/apiSession';
 import { addDays, toInstant, toWallClock } from '../../src/helpers/calendar';
-import type { Appointment, CalendarDate, ClockTime, Instant } from '../../src/types/records';
+import type {
+  Appointment,
+  CalendarDate,
+  ClockTime,
+  Instant,
+  Profile,
+} from '../../src/types/records';
 
 /** The date `dayOffset` days from today in the practice time zone. */
 export function getDate(dayOffset = 0): CalendarDate {
@@ -35,4 +41,9 @@ export function createAppointment(
     price: 200,
     ...overrides,
   });
+}
+
+export function updateProfile(account: ApiSession, changes: Partial<Profile>) {
+  const { user } = account.credentials;
+  return account.saveRecord('profiles', { ...user, ...changes }, user.id);
 }
