@@ -68,6 +68,12 @@ def test_access_token_expires(nutritionist):
         assert nutritionist.get("/patients").status_code == 401
 
 
+def test_access_token_expires_after_it_was_accepted(nutritionist):
+    nutritionist.get("/patients").raise_for_status()
+    with travel_forward(minutes=16):
+        assert nutritionist.get("/patients").status_code == 401
+
+
 def test_refresh_gives_a_working_access_token(anonymous, nutritionist):
     with travel_forward(days=30):
         token = refresh(anonymous, nutritionist.account["refreshToken"]).json()["accessToken"]

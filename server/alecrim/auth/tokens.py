@@ -2,8 +2,11 @@
 
 import hashlib
 import hmac
+import math
+import time
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import lru_cache
 from typing import Literal
 from uuid import uuid4
 
@@ -19,6 +22,7 @@ from alecrim.settings import Settings
 
 SIGNING_ALGORITHM = "HS256"
 SESSION_IDLE_LIFETIME = timedelta(days=90)
+VERIFIED_TOKEN_CACHE_SIZE = 4096
 
 TokenKind = Literal["access", "refresh"]
 
@@ -53,13 +57,21 @@ def encode_token(settings: Settings, principal: Principal, kind: TokenKind) -> s
     return jwt.encode(claims, settings.secret_key.get_secret_value(), SIGNING_ALGORITHM)
 
 
-def decode_token(settings: Settings, token: str, kind: TokenKind) -> Principal:
-    secret_key = settings.secret_key.get_secret_value()
+@lru_cache(maxsize=VERIFIED_TOKEN_CACHE_SIZE)
+def verify_token(secret_key: str, token: str, kind: TokenKind) -> tuple[Principal, float]:
+    """Return the principal and the expiry timestamp. A token that fails is never cached."""
     try:
         claims = jwt.decode(token, secret_key, [SIGNING_ALGORITHM], audience=kind)
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError(f"The {kind} token is invalid or expired") from error
-    return Principal(claims["sub"], claims["role"], claims["sid"])
+    return Principal(claims["sub"], claims["role"], claims["sid"]), claims.get("exp", math.inf)
+
+
+def decode_token(settings: Settings, token: str, kind: TokenKind) -> Principal:
+    principal, expiry_timestamp = verify_token(settings.secret_key.get_secret_value(), token, kind)
+    if expiry_timestamp <= time.time():
+        raise UnauthorizedError(f"The {kind} token is expired")
+    return principal
 
 
 def check_device_session(connection: Connection, principal: Principal) -> str:
