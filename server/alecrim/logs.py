@@ -2,16 +2,16 @@
 
 import logging
 import re
+import secrets
 import sys
 import time
 import traceback
-from uuid import uuid4
 
 import structlog
 from celery.signals import setup_logging
 from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
-from structlog.typing import EventDict, WrappedLogger
+from structlog.typing import EventDict, Processor, WrappedLogger
 
 from alecrim.errors import ApiError, create_error_response
 
@@ -47,24 +47,20 @@ def keep_logging_configuration(**_arguments: object) -> None:
 
 
 def configure_logging() -> None:
-    """Route structlog, uvicorn and Celery through one handler. Call it once, at process start."""
-    structlog.configure(
-        processors=[structlog.stdlib.ProcessorFormatter.wrap_for_formatter],
-        logger_factory=structlog.stdlib.LoggerFactory(),
-        cache_logger_on_first_use=True,
-    )
+    """Give structlog, uvicorn and Celery one format. Call it once, at process start."""
+    processors: list[Processor] = [
+        structlog.contextvars.merge_contextvars,
+        structlog.processors.add_log_level,
+        structlog.processors.TimeStamper(fmt="iso"),
+        describe_exception,
+        structlog.processors.JSONRenderer(),
+    ]
+    structlog.configure(processors, logger_factory=structlog.WriteLoggerFactory(sys.stderr))
     handler = logging.StreamHandler()
     handler.setFormatter(
         structlog.stdlib.ProcessorFormatter(
             foreign_pre_chain=[redact_library_message],
-            processors=[
-                structlog.contextvars.merge_contextvars,
-                structlog.stdlib.add_log_level,
-                structlog.processors.TimeStamper(fmt="iso"),
-                describe_exception,
-                structlog.stdlib.ProcessorFormatter.remove_processors_meta,
-                structlog.processors.JSONRenderer(),
-            ],
+            processors=[structlog.stdlib.ProcessorFormatter.remove_processors_meta, *processors],
         )
     )
     logging.basicConfig(handlers=[handler], level=logging.INFO, force=True)
@@ -85,7 +81,7 @@ class RequestLogMiddleware:
         if scope["type"] != "http":
             await self.app(scope, receive, send)
             return
-        request_id = uuid4().hex
+        request_id = secrets.token_hex(16)
         start_time = time.perf_counter()
         status_code: int | None = None
 
