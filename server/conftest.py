@@ -60,7 +60,7 @@ def settings(tmp_path, migrated_database, redis_url, closed_port):
 def app(settings):
     app = create_app(settings)
     yield app
-    app.state.services.database.engine.dispose()
+    app.state.services.database.close()
 
 
 @pytest.fixture

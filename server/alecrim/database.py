@@ -1,11 +1,15 @@
 """SQLite connections and transactions."""
 
+import asyncio
+import contextvars
 import sqlite3
 import threading
 from collections.abc import Callable, Iterator
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
+from typing import TypeVar
 
-from sqlalchemy import create_engine, event
+from sqlalchemy import Engine, create_engine, event
 from sqlalchemy.orm import Session
 
 from alecrim.auth.models import User
@@ -14,6 +18,8 @@ from alecrim.records.models import RecordModel
 from alecrim.settings import Settings
 
 BUSY_TIMEOUT_MILLISECONDS = 8000
+
+ResultT = TypeVar("ResultT")
 
 
 def configure_connection(connection: sqlite3.Connection, _connection_record: object) -> None:
@@ -24,6 +30,14 @@ def configure_connection(connection: sqlite3.Connection, _connection_record: obj
     connection.execute("PRAGMA synchronous=FULL")
     connection.execute("PRAGMA foreign_keys=ON")
     connection.execute("PRAGMA secure_delete=ON")
+
+
+def create_sqlite_engine(url: str, pool_size: int) -> Engine:
+    engine = create_engine(
+        url, pool_size=pool_size, max_overflow=-1, pool_use_lifo=True, hide_parameters=True
+    )
+    event.listen(engine, "connect", configure_connection)
+    return engine
 
 
 def run_after_commit(session: Session, callback: Callable[[], None]) -> None:
@@ -54,25 +68,30 @@ class Database:
     """
 
     def __init__(self, settings: Settings, publish_change: Callable[[str], None]) -> None:
-        self.engine = create_engine(
-            settings.database_url, pool_size=20, max_overflow=-1, hide_parameters=True
-        )
-        event.listen(self.engine, "connect", configure_connection)
+        self.read_engine = create_sqlite_engine(settings.database_url, pool_size=20)
+        # SQLite drops a connection's page cache whenever another connection writes.
+        self._write_engine = create_sqlite_engine(settings.database_url, pool_size=1)
         self._settings = settings
         self._publish_change = publish_change
         # Threads queue on this lock instead of polling in SQLite's busy handler.
         self._write_lock = threading.Lock()
-        self.compactor = Compactor(self.engine.url.database or "", self._write_lock)
+        self._writer_thread = ThreadPoolExecutor(max_workers=1, thread_name_prefix="writer")
+        self.compactor = Compactor(self._write_engine.url.database or "", self._write_lock)
+
+    def close(self) -> None:
+        self._writer_thread.shutdown()
+        self.read_engine.dispose()
+        self._write_engine.dispose()
 
     @contextmanager
     def begin_read(self) -> Iterator[Session]:
-        with Session(self.engine) as session:
+        with Session(self.read_engine) as session:
             session.connection().exec_driver_sql("BEGIN")
             yield session
 
     @contextmanager
     def begin_write(self) -> Iterator[Session]:
-        session = WriteSession(self.engine, expire_on_commit=False)
+        session = WriteSession(self._write_engine, expire_on_commit=False)
         session.info.update(settings=self._settings, commit_callbacks=[], notified_user_ids=set())
         with self._write_lock, session, session.begin():
             session.connection().exec_driver_sql("BEGIN IMMEDIATE")
@@ -83,3 +102,16 @@ class Database:
             self._publish_change(user_id)
         if session.has_deleted_user_data:
             self.compactor.erase_deleted_text()
+
+    async def run_write(self, write: Callable[[Session], ResultT]) -> ResultT:
+        """Run write inside begin_write, on one thread that takes queued writes back to back.
+
+        For the frequent routes: a write that waits here holds no pool thread from the readers.
+        """
+
+        def run_transaction() -> ResultT:
+            with self.begin_write() as session:
+                return write(session)
+
+        context = contextvars.copy_context()
+        return await asyncio.wrap_future(self._writer_thread.submit(context.run, run_transaction))

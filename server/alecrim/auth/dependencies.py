@@ -17,7 +17,7 @@ BearerCredentials = Annotated[
 def authenticate_token(services: Services, access_token: str) -> Principal:
     """Safe on the event loop: it reads one row by primary key, and WAL readers never wait."""
     principal = decode_token(services.settings, access_token, "access")
-    with services.database.engine.connect() as connection:
+    with services.database.read_engine.connect() as connection:
         check_device_session(connection, principal)
     return principal
 

@@ -5,6 +5,7 @@ from typing import Annotated, Any, cast
 from fastapi import APIRouter, Header, Query, Response
 from pydantic import create_model
 from pydantic.alias_generators import to_snake
+from sqlalchemy.orm import Session
 
 from alecrim.auth.dependencies import Nutritionist
 from alecrim.records import service
@@ -60,15 +61,16 @@ def create_record_router(resource: Resource[Any]) -> APIRouter:
             return record_schema.model_validate(record)
 
     @router.put("/{id}", response_model=record_schema)
-    def put_record(
+    async def put_record(
         id: RecordId,
         body: body_schema,
         user: Nutritionist,
         services: AppServices,
         idempotency_key: IdempotencyKey = None,
-    ) -> object:
+    ) -> Response:
         """A repeated Idempotency-Key changes nothing; it answers 204 if the record is gone."""
-        with services.database.begin_write() as session:
+
+        def save_once(session: Session) -> Response:
             if claim_idempotency_key(session, user.user_id, idempotency_key):
                 base_values = body.base_values  # type: ignore[attr-defined]
                 service.set_saved_at(session, body.saved_at)  # type: ignore[attr-defined]
@@ -82,16 +84,20 @@ def create_record_router(resource: Resource[Any]) -> APIRouter:
                     return Response(status_code=204)
             return create_json_response(record_schema.model_validate(record))
 
-    def delete_record(
+        return await services.database.run_write(save_once)
+
+    async def delete_record(
         id: RecordId,
         user: Nutritionist,
         services: AppServices,
         idempotency_key: IdempotencyKey = None,
     ) -> None:
-        with services.database.begin_write() as session:
+        def delete_once(session: Session) -> None:
             if claim_idempotency_key(session, user.user_id, idempotency_key):
                 record = service.get_owned_record(session, resource.model, user.user_id, id)
                 service.delete_record(session, resource, record)
+
+        await services.database.run_write(delete_once)
 
     if resource.is_deletable:
         router.delete("/{id}", status_code=204)(delete_record)
