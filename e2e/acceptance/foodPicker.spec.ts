@@ -26,6 +26,18 @@ test('the food picked last comes first', async ({ phone, account }) => {
   await expect(getFirstResult(phone)).toContainText('Egg, whole, raw, fresh');
 });
 
+test.describe('in Portuguese', () => {
+  test.use({ locale: 'pt-BR' });
+
+  test('an everyday reference food enters the plan in Portuguese', async ({ phone, account }) => {
+    await openFoodPicker(phone, account);
+    await phone.fillFields({ 'Buscar alimentos': 'pao frances' });
+    await phone.tapRow('Pão francês');
+
+    await phone.expectText('1 unidade · 136 kcal');
+  });
+});
+
 test('a food that matches an allergy is flagged', async ({ phone, account }) => {
   await openFoodPicker(phone, account);
   await phone.fillFields({ 'Search foods': 'yogurt' });

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { chooseFile, FOOD_TABLE, openFoods } from '../support/foods';
+import { chooseFile, DOS_TABLE, FOOD_TABLE, openFoods } from '../support/foods';
 
 const RICE = { name: 'Rice', kcal100: 130, protein100: 2.7, carb100: 28, fat100: 0.3 };
 const RICE_FIELDS = { Name: 'Rice', Energy: '130', Protein: '2,7', Carbohydrate: '28', Fat: '0.3' };
@@ -53,6 +53,33 @@ test('a reference food can be found and copied offline', async ({ phone, account
   await phone.openTab('My foods');
 
   await phone.expectText('Bananas, raw');
+});
+
+test('a search without an own food continues in the reference foods', async ({
+  phone,
+  account,
+}) => {
+  await phone.launch(account);
+  await openFoods(phone);
+  await phone.fillFields({ 'Search foods': 'banana' });
+  await phone.tap('Search the reference foods');
+
+  await phone.expectText('Bananas, raw');
+});
+
+test('misread accents are corrected by choosing the encoding', async ({ phone, account }) => {
+  await phone.launch(account);
+  await openFoods(phone);
+  await phone.tap('Import foods');
+  await chooseFile(phone, 'table.csv', DOS_TABLE);
+  await phone.tapRow('File saved on, ');
+  await phone.tapRow('MS-DOS');
+  await phone.expectText('Chá mate');
+  await phone.tap('Import 1 food');
+
+  await expect
+    .poll(() => account.sendRequest({ url: '/foods' }))
+    .toMatchObject({ items: [{ name: 'Chá mate' }] });
 });
 
 test('imported foods appear in the library', async ({ phone, account }) => {

@@ -1,4 +1,5 @@
-import { chooseFile, FOOD_TABLE, openFoodPicker, openFoods } from '../support/foods';
+import { buildFood } from '../../tests/builders';
+import { chooseFile, DOS_TABLE, FOOD_TABLE, openFoodPicker, openFoods } from '../support/foods';
 import { defineScene } from '../support/screenshots';
 
 defineScene('foods', async ({ phone, t, demo, capture }) => {
@@ -32,16 +33,33 @@ defineScene('foods', async ({ phone, t, demo, capture }) => {
   await capture('list-offline');
 });
 
+defineScene('foods-long-name', async ({ phone, t, account, capture }) => {
+  const name = 'Escondidinho de carne-seca com purê de macaxeira e requeijão';
+  await account.saveRecord('foods', buildFood({ name }));
+  await phone.launch(account);
+  await openFoods(phone);
+  await phone.expectText(name);
+  await capture('list');
+  await phone.tapRow(name);
+  await phone.setControl('storage', 'full');
+  await phone.fillFields({ [t('foods.fields.kcal100')]: '150' });
+  await phone.tap(t('foods.form.save'));
+  await phone.expectText(t('errors.device'));
+  await capture('save-failed');
+});
+
 defineScene('foods-new', async ({ phone, t, account, capture }) => {
   await phone.launch(account);
   await openFoods(phone);
   await phone.expectText(t('foods.empty.title'));
   await capture('empty');
-  await phone.openTab(t('foods.segments.reference'));
   await phone.fillFields({ [t('foods.search')]: 'ovo' });
-  await phone.expectText('Egg, whole, raw, fresh');
+  await capture('no-own-match');
+  await phone.tap(t('foods.reference.search'));
+  const foodName = phone.language === 'en' ? 'Egg, whole, raw, fresh' : 'Ovo cru';
+  await phone.expectText(foodName);
   await capture('reference');
-  await phone.tapRow('Egg, whole, raw, fresh');
+  await phone.tapRow(foodName);
   await capture('reference-detail');
   await phone.tap(t('common.close'));
   await phone.fillFields({ [t('foods.search')]: 'zzz' });
@@ -76,6 +94,10 @@ defineScene('foods-import', async ({ phone, t, account, capture }) => {
   await capture('column-sheet');
   await phone.tap(t('common.close'));
 
+  await chooseFile(phone, 'dos.csv', DOS_TABLE);
+  await phone.getText(t('foodImport.encodingHint')).scrollIntoViewIfNeeded();
+  await capture('encoding');
+
   await chooseFile(phone, 'Tabela da clínica.csv', FOOD_TABLE);
   await phone.expectText(t('foodImport.firstFoods'));
   await capture('review');
@@ -95,6 +117,8 @@ defineScene('foods-import', async ({ phone, t, account, capture }) => {
 
 defineScene('foods-picker', async ({ phone, t, account, capture }) => {
   await openFoodPicker(phone, account);
+  await phone.expectText(t('foods.per100'));
+  await capture('start');
   await phone.fillFields({ [t('foods.search')]: 'milk' });
   await phone.expectText(t('foods.allergyFlag', { matches: 'milk' }));
   await capture('results');

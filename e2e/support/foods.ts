@@ -11,6 +11,12 @@ Maçã, Fuji, com casca, crua;56;0,3;15,2;Tr
 Pão de queijo;363;ver rótulo;34,2;24,6
 `;
 
+/** `Chá mate` in DOS 850, whose á is a no-break space on Windows. */
+export const DOS_TABLE = Buffer.from(
+  'Name,kcal,Protein,Carbs,Fat\nCh\xa0 mate,3,0,0.6,0',
+  'latin1',
+);
+
 export async function openFoods(phone: Phone) {
   await phone.tap(phone.t('home.foods'));
 }
@@ -33,5 +39,5 @@ export async function openFoodPicker(phone: Phone, account: ApiSession) {
   await phone.tapRow(t('overview.plan.create'));
   await phone.tap(t('plans.meal.add'));
   await phone.tapRow(t('plans.meal.presets.lunch'));
-  await phone.tap(t('plans.item.addTo', { name: t('plans.meal.presets.lunch') }));
+  await phone.getField(t('foods.search')).waitFor();
 }

@@ -26,8 +26,8 @@ MAPPING = {
 }
 
 
-def build_csv(*rows):
-    return "\n".join(",".join(map(str, row)) for row in rows).encode()
+def build_csv(*rows, encoding="utf-8"):
+    return "\n".join(",".join(map(str, row)) for row in rows).encode(encoding)
 
 
 def build_xlsx(*sheets):
@@ -67,7 +67,7 @@ def get_refusal(response):
 def test_the_preview_proposes_the_columns(nutritionist):
     preview = preview_file(nutritionist, build_csv(HEADER, RICE))
 
-    assert preview["mapping"] == {**MAPPING, "servingColumn": None}
+    assert preview["mapping"] == {**MAPPING, "servingColumn": None, "encoding": None}
 
 
 def test_the_preview_stores_nothing(nutritionist):
@@ -80,6 +80,31 @@ def test_imported_foods_reach_the_change_feed(nutritionist):
 
     foods = nutritionist.get("/sync/changes").json()["records"]["foods"]
     assert {food["name"]: food["kcal100"] for food in foods} == {"Rice": 130, "Egg": 143}
+
+
+def test_a_write_after_an_import_follows_it_in_the_change_feed(nutritionist):
+    upload_file(nutritionist, build_csv(HEADER, RICE, EGG))
+    cursor = nutritionist.get("/sync/changes").json()["cursor"]
+
+    create_record(nutritionist, "foods", build_food(name="Oats"))
+
+    page = nutritionist.get("/sync/changes", params={"cursor": cursor}).json()
+    assert [food["name"] for food in page["records"]["foods"]] == ["Oats"]
+
+
+def test_the_preview_names_the_encoding_of_a_file_that_is_not_unicode(nutritionist):
+    content = build_csv(HEADER, ["Feijão", *RICE[1:]], encoding="mac_roman")
+
+    assert preview_file(nutritionist, content)["mapping"]["encoding"] == "mac_roman"
+
+
+def test_a_requested_encoding_replaces_the_guess(nutritionist):
+    # This á is a valid no-break space on Windows.
+    content = build_csv(HEADER, ["Chá mate", *RICE[1:]], encoding="cp850")
+
+    upload_file(nutritionist, content, **MAPPING, encoding="cp850")
+
+    assert [food["name"] for food in list_foods(nutritionist)] == ["Chá mate"]
 
 
 def test_importing_twice_duplicates_nothing(nutritionist):
@@ -135,6 +160,16 @@ def test_an_upload_needs_a_token(anonymous, path):
 
 def test_a_file_over_the_size_limit_is_refused(nutritionist):
     response = upload_file(nutritionist, b"x" * (MAXIMUM_FILE_BYTES + 1))
+
+    assert get_refusal(response) == (413, "too_large")
+
+
+def test_a_body_of_undeclared_length_is_refused_at_the_size_limit(nutritionist):
+    part_header = b'--x\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n'
+    chunks = iter([part_header, b"x" * (2 * MAXIMUM_FILE_BYTES)])
+    headers = {"Content-Type": "multipart/form-data; boundary=x"}
+
+    response = nutritionist.post("/foods/import", content=chunks, headers=headers)
 
     assert get_refusal(response) == (413, "too_large")
 

@@ -39,9 +39,22 @@ def test_accents_survive_the_encoding(encoding):
     assert [food[0] for food in read_foods(*lines, encoding=encoding)] == names
 
 
-@pytest.mark.parametrize("name", ["Grão-de-bico, cru", "Açúcar, refinado", "Vehnämylly"])
-def test_a_windows_file_with_one_accented_name_is_decoded(name):
-    assert read_foods(HEADER, f"{name};130;2,7;28;0,3", encoding="cp1252")[0][0] == name
+@pytest.mark.parametrize(
+    ("name", "encoding"),
+    [
+        ("Grão-de-bico, cru", "cp1252"),
+        ("Açúcar, refinado", "cp1252"),
+        ("Vehnämylly", "cp1252"),
+        ("Smørrebrød", "cp1252"),
+        ("Kellogg\u2019s", "cp1252"),
+        ("Brócolis", "mac_roman"),
+        ("Proteína de soja", "mac_roman"),
+        ("Almôndega", "cp850"),
+        ("Filé de frango", "cp850"),
+    ],
+)
+def test_a_file_with_one_accented_name_is_decoded(name, encoding):
+    assert read_foods(HEADER, f"{name};130;2,7;28;0,3", encoding=encoding)[0][0] == name
 
 
 @pytest.mark.parametrize(

@@ -158,6 +158,7 @@ def detect_mapping(table: Table) -> ColumnMapping:
         fat_column=get_index(nutrients["fat"]),
         serving_column=get_index(serving_column),
         serving_grams=serving_grams,
+        encoding=table.legacy_encoding,
     )
     mapping.energy_unit = detect_energy_unit(table, mapping, labels.get("energy", ""))
     return mapping

@@ -13,6 +13,8 @@ MAXIMUM_SERVING_GRAMS = 2000
 
 ColumnIndex = Annotated[int, Field(ge=0, lt=MAXIMUM_COLUMN_COUNT)]
 EnergyUnit = Literal["kcal", "kJ"]
+# What Excel writes on Windows, on a Mac and as "CSV (MS-DOS)", most common first.
+LegacyEncoding = Literal["cp1252", "mac_roman", "cp850"]
 SkipReason = Literal[
     "missingName",
     "nameTooLong",
@@ -27,7 +29,7 @@ SkipReason = Literal[
 
 
 class ColumnMapping(ApiModel):
-    """Zero-based column indexes. A mapping with no field set asks the server to detect them."""
+    """Zero-based column indexes. A mapping with no column set asks the server to detect them."""
 
     name_column: ColumnIndex | None = None
     energy_column: ColumnIndex | None = None
@@ -40,6 +42,8 @@ class ColumnMapping(ApiModel):
     serving_grams: (
         Annotated[float, Field(ge=MINIMUM_SERVING_GRAMS, le=MAXIMUM_SERVING_GRAMS)] | None
     ) = None
+    # Only for text that is not Unicode, whose bytes do not always tell its encoding.
+    encoding: LegacyEncoding | None = None
 
     @property
     def macro_columns(self) -> tuple[int | None, ...]:

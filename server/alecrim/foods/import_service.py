@@ -1,5 +1,4 @@
 from dataclasses import dataclass
-from uuid import uuid4
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -14,7 +13,7 @@ from alecrim.foods.service import FOODS
 from alecrim.foods.spreadsheets import SpreadsheetError
 from alecrim.foods.table_loading import load_table
 from alecrim.foods.tables import Table
-from alecrim.records.service import create_record
+from alecrim.records.bulk_creation import create_records
 
 
 @dataclass(frozen=True)
@@ -27,12 +26,12 @@ class ParsedFile:
 
 def parse_file(content: bytes, requested_mapping: ColumnMapping) -> ParsedFile:
     try:
-        table, detected_mapping = load_table(content)
+        table, detected_mapping = load_table(content, requested_mapping.encoding)
     except SpreadsheetError as error:
         exceeds_limit = error.code in ("too_many_rows", "workbook_too_large")
         error_type = PayloadTooLargeError if exceeds_limit else InvalidInputError
         raise error_type(error.message, code=error.code) from error
-    is_requested = bool(requested_mapping.model_dump(exclude_none=True))
+    is_requested = bool(requested_mapping.model_dump(exclude={"encoding"}, exclude_none=True))
     mapping = requested_mapping if is_requested else detected_mapping
     rows = parse_rows(table, mapping) if mapping.is_complete else ParsedRows()
     return ParsedFile(table, mapping, rows)
@@ -63,6 +62,5 @@ def select_new_foods(session: Session, owner_id: str, foods: list[FoodValues]) -
 def create_new_foods(session: Session, owner_id: str, foods: list[FoodValues]) -> int:
     """Create the foods whose name the library lacks, and return their count."""
     new_foods = select_new_foods(session, owner_id, foods)
-    for food in new_foods:
-        create_record(session, FOODS, owner_id, str(uuid4()), food)
+    create_records(session, FOODS, owner_id, new_foods)
     return len(new_foods)

@@ -7,14 +7,14 @@ import zipfile
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from itertools import islice
-from typing import Literal
+from typing import Literal, get_args
 
 import charset_normalizer
 import openpyxl
 import xlrd
 
 from alecrim.foods.cells import clean_cell, parse_amount
-from alecrim.foods.import_schemas import MAXIMUM_COLUMN_COUNT, MAXIMUM_ROW_COUNT
+from alecrim.foods.import_schemas import MAXIMUM_COLUMN_COUNT, MAXIMUM_ROW_COUNT, LegacyEncoding
 
 XLSX_SIGNATURE = b"PK"
 XLS_SIGNATURE = b"\xd0\xcf\x11\xe0"
@@ -25,10 +25,10 @@ HEADER_SEARCH_ROW_COUNT = 50
 DELIMITERS = ",;\t|"
 DELIMITER_SAMPLE_LINE_COUNT = 200
 UNICODE_ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_32"]
-# What Excel writes on Windows, on older Macs and as "CSV (MS-DOS)", most common first.
-LEGACY_ENCODINGS = ["cp1252", "mac_roman", "cp850"]
 UNEXPECTED_CHARACTER = re.compile(
-    r"[^\x00-\x7fáàâãäåçéèêëíîïñóôõöúûüß\xa0°ºª¹²³µ¼½¾®™†•…€\u2013\u2014\u2018\u2019\u201c\u201d]",
+    r"[^\x00-\x7fáàâãäåçéèêëíîïñóôõöøúûüß\xa0°ºª¹²³µ¼½¾®™†•…€\u2013\u2014\u2018\u2019\u201c\u201d]"
+    # A capital or punctuation inside a word, as in "filÇ" and "Br—colis".
+    r"|(?-i:[a-z][À-Ü]|[a-z][™\u2014\u201c\u201d][a-z]|[a-z]{2}\u2019[a-z]{2})",
     re.IGNORECASE,
 )
 
@@ -56,6 +56,7 @@ class Sheet:
     # Only the rows that have content.
     rows: list[Row]
     is_delimited_text: bool = False
+    legacy_encoding: LegacyEncoding | None = None
 
 
 def create_row_limit_error() -> SpreadsheetError:
@@ -82,25 +83,35 @@ def count_numeric_cells(sample: str, delimiter: str) -> int:
     return sum(parse_amount(cell.strip()) is not None for cell in cells)
 
 
-def decode_text(content: bytes) -> str:
+def decode_unicode(content: bytes) -> str | None:
     # Only UTF-16 and UTF-32 text has NUL bytes; other text can pass for UTF-16 by accident.
     encodings = UNICODE_ENCODINGS if b"\x00" in content else ["utf_8"]
     match = charset_normalizer.from_bytes(content, cp_isolation=encodings, threshold=1).best()
-    if match is not None:
-        return str(match)
-    # charset_normalizer confuses these on short files, reading "Feijão" as "Feij„o".
-    candidates = (content.decode(encoding, errors="replace") for encoding in LEGACY_ENCODINGS)
-    return min(candidates, key=lambda text: len(UNEXPECTED_CHARACTER.findall(text)))
+    return None if match is None else str(match)
 
 
-def read_delimited_text(content: bytes) -> Iterator[Sheet]:
-    text = decode_text(content)
+def guess_legacy_encoding(content: bytes) -> LegacyEncoding:
+    """charset_normalizer confuses these on short files, reading "Feijão" as "Feij„o"."""
+
+    def count_unexpected_characters(encoding: LegacyEncoding) -> int:
+        return len(UNEXPECTED_CHARACTER.findall(content.decode(encoding, errors="replace")))
+
+    encodings: tuple[LegacyEncoding, ...] = get_args(LegacyEncoding)
+    return min(encodings, key=count_unexpected_characters)
+
+
+def read_delimited_text(content: bytes, encoding: LegacyEncoding | None) -> Iterator[Sheet]:
+    text, legacy_encoding = decode_unicode(content), None
+    if text is None:
+        legacy_encoding = encoding or guess_legacy_encoding(content)
+        text = content.decode(legacy_encoding, errors="replace")
     if "\x00" in text:
         raise SpreadsheetError("unreadable_file", "The file is neither text nor a workbook")
     # csv.Sniffer is misled by titles and decimal commas. The right delimiter isolates the numbers.
     sample = "".join(islice(io.StringIO(text, newline=""), DELIMITER_SAMPLE_LINE_COUNT))
     delimiter = max(DELIMITERS, key=lambda candidate: count_numeric_cells(sample, candidate))
-    yield Sheet(collect_rows(split_records(text, delimiter)), is_delimited_text=True)
+    rows = collect_rows(split_records(text, delimiter))
+    yield Sheet(rows, is_delimited_text=True, legacy_encoding=legacy_encoding)
 
 
 def read_xlsx(content: bytes) -> Iterator[Sheet]:
@@ -130,14 +141,14 @@ def read_xls(content: bytes) -> Iterator[Sheet]:
         yield Sheet(collect_rows(records))
 
 
-def read_sheets(content: bytes) -> Iterator[Sheet]:
+def read_sheets(content: bytes, encoding: LegacyEncoding | None) -> Iterator[Sheet]:
     """Read lazily. The format is taken from the content, since file names are unreliable."""
     if content.startswith(XLSX_SIGNATURE):
         sheets = read_xlsx(content)
     elif content.startswith(XLS_SIGNATURE):
         sheets = read_xls(content)
     else:
-        sheets = read_delimited_text(content)
+        sheets = read_delimited_text(content, encoding)
     try:
         yield from islice(sheets, MAXIMUM_SHEET_COUNT)
     except SpreadsheetError:

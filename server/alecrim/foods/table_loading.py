@@ -9,7 +9,7 @@ import resource
 import sys
 
 from alecrim.foods.column_detection import detect_mapping
-from alecrim.foods.import_schemas import ColumnMapping
+from alecrim.foods.import_schemas import ColumnMapping, LegacyEncoding
 from alecrim.foods.spreadsheets import SpreadsheetError, read_sheets
 from alecrim.foods.tables import Table, extract_table
 
@@ -17,10 +17,12 @@ PARSE_TIMEOUT_SECONDS = 30
 MEMORY_LIMIT_BYTES = 1024**3
 
 
-def select_table(content: bytes) -> tuple[Table, ColumnMapping]:
+def select_table(
+    content: bytes, encoding: LegacyEncoding | None = None
+) -> tuple[Table, ColumnMapping]:
     """Take the first sheet whose columns are all recognised, or else the first with a table."""
     fallback = None
-    for table in filter(None, map(extract_table, read_sheets(content))):
+    for table in filter(None, map(extract_table, read_sheets(content, encoding))):
         mapping = detect_mapping(table)
         if None not in mapping.required_columns:
             return table, mapping
@@ -35,13 +37,13 @@ def limit_memory() -> None:
         resource.setrlimit(resource.RLIMIT_DATA, (MEMORY_LIMIT_BYTES, MEMORY_LIMIT_BYTES))
 
 
-def load_table(content: bytes) -> tuple[Table, ColumnMapping]:
+def load_table(content: bytes, encoding: LegacyEncoding | None) -> tuple[Table, ColumnMapping]:
     """Return the file's food table and its detected mapping, or raise SpreadsheetError."""
     context = multiprocessing.get_context("forkserver")
     context.set_forkserver_preload([__name__])
     with context.Pool(processes=1, initializer=limit_memory) as pool:
         try:
-            return pool.apply_async(select_table, [content]).get(PARSE_TIMEOUT_SECONDS)
+            return pool.apply_async(select_table, [content, encoding]).get(PARSE_TIMEOUT_SECONDS)
         except (multiprocessing.TimeoutError, MemoryError) as error:
             message = f"Parsing exceeded {PARSE_TIMEOUT_SECONDS} s or {MEMORY_LIMIT_BYTES} bytes"
             raise SpreadsheetError("workbook_too_large", message) from error

@@ -4,7 +4,7 @@ import re
 from dataclasses import dataclass
 
 from alecrim.foods.cells import is_text, parse_amount, parse_number, remove_accents
-from alecrim.foods.import_schemas import MAXIMUM_ROW_COUNT
+from alecrim.foods.import_schemas import MAXIMUM_ROW_COUNT, LegacyEncoding
 from alecrim.foods.spreadsheets import HEADER_SEARCH_ROW_COUNT, Row, Sheet, create_row_limit_error
 
 # These match the result of normalize_label.
@@ -27,6 +27,7 @@ class Table:
     body_rows: list[Row]
     # For delimited text, the number of header cells. A longer row has an unquoted delimiter.
     maximum_width: int | None
+    legacy_encoding: LegacyEncoding | None
 
 
 def normalize_label(label: str) -> str:
@@ -125,4 +126,5 @@ def extract_table(sheet: Sheet) -> Table | None:
         labels=[join_label(header_rows, index) for index in range(column_count)],
         body_rows=body_rows,
         maximum_width=header_width if sheet.is_delimited_text else None,
+        legacy_encoding=sheet.legacy_encoding,
     )

@@ -47,6 +47,7 @@ async def stream_limited_body(request: Request) -> AsyncGenerator[bytes, None]:
 async def read_uploaded_file(request: Request) -> bytes:
     if not request.headers.get("content-type", "").startswith("multipart/form-data"):
         raise InvalidInputError("The body must be multipart/form-data")
+    check_file_size(int(request.headers.get("content-length", 0)) - MULTIPART_OVERHEAD_BYTES)
     parser = MultiPartParser(request.headers, stream_limited_body(request), max_files=1)
     try:
         form = await parser.parse()

@@ -28,6 +28,9 @@ export const foodImport = {
   otherWeight: 'Another weight…',
   weightInColumn: 'Grams in “{{column}}”',
   servingWeight: 'Serving weight',
+  encoding: 'File saved on',
+  encodingHint: 'Change it if the accents look wrong.',
+  encodings: { cp1252: 'Windows', mac_roman: 'Mac', cp850: 'MS-DOS' },
   incomplete: {
     title: 'Choose the columns.',
     message: 'Each value needs a column of its own.',

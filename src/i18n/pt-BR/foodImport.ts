@@ -30,6 +30,9 @@ export const foodImport: typeof en.foodImport = {
   otherWeight: 'Outro peso…',
   weightInColumn: 'Gramas em “{{column}}”',
   servingWeight: 'Peso da porção',
+  encoding: 'Arquivo salvo no',
+  encodingHint: 'Troque se os acentos aparecerem errados.',
+  encodings: { cp1252: 'Windows', mac_roman: 'Mac', cp850: 'MS-DOS' },
   incomplete: {
     title: 'Escolha as colunas.',
     message: 'Cada valor precisa de uma coluna própria.',

@@ -9,7 +9,11 @@ import type { ColumnMapping, FoodImportPreview } from '../../../services/foodImp
 import { ServingWeightSheet } from './ServingWeightSheet';
 
 type ColumnField = Extract<keyof ColumnMapping, `${string}Column`>;
-type SelectProps = Omit<ComponentProps<typeof OptionSheet<string>>, 'onClose'>;
+
+interface SelectProps extends Omit<ComponentProps<typeof OptionSheet<string>>, 'onClose'> {
+  hint?: string;
+  isDisabled: boolean;
+}
 
 export interface ColumnFieldsProps {
   preview: FoodImportPreview;
@@ -18,8 +22,9 @@ export interface ColumnFieldsProps {
 }
 
 const STANDARD_GRAMS = 100;
+const ENCODINGS = ['cp1252', 'mac_roman', 'cp850'] as const;
 
-function MappingSelect({ isDisabled, ...props }: SelectProps & { isDisabled: boolean }) {
+function MappingSelect({ hint, isDisabled, ...props }: SelectProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const text = props.options.find(option => option.value === props.value)?.label ?? '';
@@ -29,6 +34,7 @@ function MappingSelect({ isDisabled, ...props }: SelectProps & { isDisabled: boo
         label={props.title}
         text={text}
         placeholder={t('common.choose')}
+        hint={hint}
         error={text ? undefined : t('validation.required')}
         isDisabled={isDisabled}
         onPress={() => setIsOpen(true)}
@@ -111,6 +117,16 @@ export function ColumnFields({ preview, isDisabled, onChange }: ColumnFieldsProp
           onSelect={selectServing}
         />
       </Columns>
+      {mapping.encoding && (
+        <MappingSelect
+          title={t('foodImport.encoding')}
+          hint={t('foodImport.encodingHint')}
+          options={ENCODINGS.map(value => ({ value, label: t(`foodImport.encodings.${value}`) }))}
+          value={mapping.encoding}
+          isDisabled={isDisabled}
+          onSelect={value => onChange({ encoding: ENCODINGS.find(item => item === value) })}
+        />
+      )}
       {isEnteringWeight && (
         <ServingWeightSheet
           onSubmit={grams => onChange({ servingColumn: null, servingGrams: grams })}
