@@ -38,6 +38,11 @@ interface Objective {
   error: number;
 }
 
+interface Term {
+  objective: Objective;
+  amountPerGram: number;
+}
+
 interface Variable {
   item: MealItem;
   grams: number;
@@ -45,7 +50,9 @@ interface Variable {
   options: number[];
   /** The weight of the squared distance from the item's current grams. */
   stiffness: number;
-  terms: { objective: Objective; amountPerGram: number }[];
+  terms: Term[];
+  /** How fast the cost's slope grows with `grams`. */
+  curvature: number;
 }
 
 const getAmountPerGram = (item: MealItem, nutrient: Nutrient) => item[`${nutrient}100`] / 100;
@@ -70,32 +77,40 @@ function createVariable(item: MealItem, objectives: Objective[], kcalTarget: num
   const { grams } = item;
   const steps = item.isLocked || item.kcal100 === 0 ? [] : listSteps(grams / 2, grams * 2);
   const energyShare = (grams * getAmountPerGram(item, 'kcal')) / kcalTarget;
+  const stiffness = (PROPORTION_WEIGHT * Math.max(energyShare, MINIMUM_ENERGY_SHARE)) / grams ** 2;
+  const terms = objectives.map(objective => ({
+    objective,
+    amountPerGram: getAmountPerGram(item, objective.nutrient),
+  }));
   return {
     item,
     grams,
     options: [...new Set([...steps, grams])].sort((left, right) => left - right),
-    stiffness: (PROPORTION_WEIGHT * Math.max(energyShare, MINIMUM_ENERGY_SHARE)) / grams ** 2,
-    terms: objectives.map(objective => ({
-      objective,
-      amountPerGram: getAmountPerGram(item, objective.nutrient),
-    })),
+    stiffness,
+    terms,
+    curvature: terms.reduce(
+      (sum, { objective, amountPerGram }) => sum + objective.weight * amountPerGram ** 2,
+      stiffness,
+    ),
   };
 }
 
+// This and the next function are the inner loop, where `for…of` would allocate an iterator.
 function setGrams(variable: Variable, grams: number): void {
-  for (const { objective, amountPerGram } of variable.terms) {
+  const { terms } = variable;
+  for (let index = 0; index < terms.length; index += 1) {
+    const { objective, amountPerGram } = terms[index] as Term;
     objective.error += (grams - variable.grams) * amountPerGram;
   }
   variable.grams = grams;
 }
 
 /** The grams that minimise the cost while every other variable stays as it is. */
-function findOptimalGrams({ item, grams, stiffness, terms }: Variable): number {
+function findOptimalGrams({ item, grams, stiffness, terms, curvature }: Variable): number {
   let slope = stiffness * (grams - item.grams);
-  let curvature = stiffness;
-  for (const { objective, amountPerGram } of terms) {
+  for (let index = 0; index < terms.length; index += 1) {
+    const { objective, amountPerGram } = terms[index] as Term;
     slope += objective.weight * amountPerGram * objective.error;
-    curvature += objective.weight * amountPerGram ** 2;
   }
   return grams - slope / curvature;
 }

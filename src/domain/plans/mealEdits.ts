@@ -59,15 +59,18 @@ export interface GramsChange {
   after: MealItem;
 }
 
-function mapItems(meals: readonly Meal[], transform: (item: MealItem) => MealItem): Meal[] {
-  return meals.map(meal => ({ ...meal, items: meal.items.map(transform) }));
+function replaceItems(meals: readonly Meal[], replacements: Map<MealItem, MealItem>): Meal[] {
+  return meals.map(meal => ({
+    ...meal,
+    items: meal.items.map(item => replacements.get(item) ?? item),
+  }));
 }
 
 export function applyChanges(meals: readonly Meal[], changes: readonly GramsChange[]): Meal[] {
-  return mapItems(meals, item => changes.find(({ before }) => before === item)?.after ?? item);
+  return replaceItems(meals, new Map(changes.map(({ before, after }) => [before, after])));
 }
 
 /** An item that was edited since `applyChanges` keeps that edit. */
 export function revertChanges(meals: readonly Meal[], changes: readonly GramsChange[]): Meal[] {
-  return mapItems(meals, item => changes.find(({ after }) => after === item)?.before ?? item);
+  return replaceItems(meals, new Map(changes.map(({ before, after }) => [after, before])));
 }

@@ -21,6 +21,11 @@ export function findIndexesWithSum(
   target: number,
   tolerance: number,
 ): number[] | null {
+  const sumExtremes = (select: typeof Math.min) =>
+    valueLists.reduce((sum, values) => sum + select(...values), 0);
+  if (target + tolerance < sumExtremes(Math.min) || target - tolerance > sumExtremes(Math.max)) {
+    return null;
+  }
   let sums: PartialSum[] = [{ total: 0, choice: null }];
   for (const values of valueLists) {
     const extremes = new Map<number, [lowest: PartialSum, highest: PartialSum]>();
