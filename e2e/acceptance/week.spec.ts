@@ -130,7 +130,6 @@ async function createPlan(phone: Phone) {
   });
   await phone.tap(t('plans.meal.add'));
   await phone.tapRow(mealName);
-  await phone.tap(t('plans.item.addTo', { name: mealName }));
   await phone.fillFields({ [t('foods.search')]: FOOD_NAME });
   await phone.tapRow(t('foods.picker.create'));
   await phone.fillFields({

@@ -1,4 +1,5 @@
 import { buildMeal, buildMealItem, buildPatient } from '../../tests/builders';
+import { openPlan, savePlan } from '../support/plans';
 import { capturePdf, defineScene } from '../support/screenshots';
 
 defineScene('plan-version', async ({ phone, t, demo, capture }) => {
@@ -104,6 +105,25 @@ defineScene('plan-first', async ({ phone, t, account, capture }) => {
   await phone.fillFields({ [t('plans.fields.name')]: 'Weight loss' });
   await phone.getText(t('plans.draft.failed')).scrollIntoViewIfNeeded();
   await capture('storage-full');
+});
+
+defineScene('plan-outdated', async ({ phone, t, account, capture }) => {
+  const macroTargets = { unit: 'gramsPerKg', protein: 1.6, carb: 4, fat: 0.9 } as const;
+  const items = [buildMealItem(), buildMealItem({ foodName: 'Queijo minas frescal', grams: 30 })];
+  const plan = await savePlan(account, { macroTargets, meals: [buildMeal({ items })] });
+  const assessment = { date: plan.startDate, weightKg: 72.5, heightCm: 170 };
+  await account.saveRecord('assessments', { ...assessment, patientId: plan.patientId });
+  await phone.launch(account);
+  await openPlan(phone);
+  await phone.setControl('connection', 'offline');
+  await phone.getText(t('foods.allergyFlag', { matches: 'milk' })).scrollIntoViewIfNeeded();
+  await capture('per-kg-offline');
+  await phone.setControl('connection', 'online');
+  await phone.tap(t('common.edit'));
+  await phone.fillFields({ [t('plans.item.gramsOf', { name: 'Rice' })]: '200' });
+  await account.saveRecord('plans', { ...plan, kcalTarget: 2000 });
+  await phone.getText(t('plans.draft.outdated', { version: 2 })).scrollIntoViewIfNeeded();
+  await capture('editor');
 });
 
 const MEAL_NAMES = ['Café da manhã', 'Colação', 'Almoço', 'Lanche', 'Jantar', 'Ceia'];

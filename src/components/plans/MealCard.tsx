@@ -6,38 +6,43 @@ import type { FoodPortion, Meal } from '../../types/records';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
+import { AllergyFlag } from '../foods/AllergyFlag';
 import { Notice } from '../Notice';
 import { MealHeading, MealTotalsHeading } from './MealHeading';
 import { usePlanFormatter } from './planFormatter';
 
 interface PortionLineProps {
   portion: FoodPortion;
+  allergies: string;
   isSubstitution?: boolean;
 }
 
-function PortionLine({ portion, isSubstitution }: PortionLineProps) {
+function PortionLine({ portion, allergies, isSubstitution }: PortionLineProps) {
   const { t } = useTranslation();
   const { formatAmount } = usePlanFormatter();
   const isStacked = useHasLargeText();
   return (
-    <View accessible style={[!isStacked && styles.line, isSubstitution && styles.substitution]}>
-      <AppText
-        variant={isSubstitution ? 'caption' : 'body'}
-        color={isSubstitution ? 'secondaryText' : 'text'}
-        style={!isStacked && styles.name}
-      >
-        {isSubstitution
-          ? t('plans.substitutions.or', { name: portion.foodName })
-          : portion.foodName}
-      </AppText>
-      <AppText
-        variant="caption"
-        color="secondaryText"
-        align={isStacked ? undefined : 'right'}
-        style={!isStacked && styles.amount}
-      >
-        {formatAmount(portion)}
-      </AppText>
+    <View accessible style={isSubstitution && styles.substitution}>
+      <View style={!isStacked && styles.line}>
+        <AppText
+          variant={isSubstitution ? 'caption' : 'body'}
+          color={isSubstitution ? 'secondaryText' : 'text'}
+          style={!isStacked && styles.name}
+        >
+          {isSubstitution
+            ? t('plans.substitutions.or', { name: portion.foodName })
+            : portion.foodName}
+        </AppText>
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          align={isStacked ? undefined : 'right'}
+          style={!isStacked && styles.amount}
+        >
+          {formatAmount(portion)}
+        </AppText>
+      </View>
+      <AllergyFlag foodName={portion.foodName} allergies={allergies} />
     </View>
   );
 }
@@ -46,11 +51,13 @@ interface Props {
   meal: Meal;
   /** Marks the patient's next meal of the day. */
   isNext?: boolean;
+  /** Flags the foods that match. */
+  allergies?: string;
   showsTotals?: boolean;
 }
 
 /** A read-only meal. The patient's app shows it too, so it reads nothing from the practice. */
-export function MealCard({ meal, isNext, showsTotals }: Props) {
+export function MealCard({ meal, isNext, allergies = '', showsTotals }: Props) {
   const { t } = useTranslation();
   const time = isNext ? (
     <Chip tone="success" label={t('plans.meal.next', { time: meal.time })} />
@@ -68,9 +75,9 @@ export function MealCard({ meal, isNext, showsTotals }: Props) {
       )}
       {meal.items.map(item => (
         <View key={item.id} style={styles.item}>
-          <PortionLine portion={item} />
+          <PortionLine portion={item} allergies={allergies} />
           {item.substitutions.map((substitution, index) => (
-            <PortionLine key={index} portion={substitution} isSubstitution />
+            <PortionLine key={index} portion={substitution} allergies={allergies} isSubstitution />
           ))}
         </View>
       ))}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { calculateTotals } from '../../domain/nutrients';
@@ -26,10 +27,11 @@ export function getMealIcon(time: ClockTime): IconName {
 interface Props {
   meal: Meal;
   caption?: string;
+  secondCaption?: string;
   trailing: ReactNode;
 }
 
-export function MealHeading({ meal, caption, trailing }: Props) {
+export function MealHeading({ meal, caption, secondCaption, trailing }: Props) {
   const isStacked = useHasLargeText();
   return (
     <View style={styles.heading}>
@@ -46,19 +48,27 @@ export function MealHeading({ meal, caption, trailing }: Props) {
             {caption}
           </AppText>
         ) : null}
+        {secondCaption ? (
+          <AppText variant="small" color="secondaryText">
+            {secondCaption}
+          </AppText>
+        ) : null}
       </View>
     </View>
   );
 }
 
-/** The meal's name with its time, macros and energy. */
+/** The meal's name with its time, energy, macros and their shares of that energy. */
 export function MealTotalsHeading({ meal }: { meal: Meal }) {
+  const { t } = useTranslation();
   const { formatKcal, formatMacros } = usePlanFormatter();
   const totals = calculateTotals(meal.items);
+  const hasShares = Object.values(totals.energyShares).some(share => share > 0);
   return (
     <MealHeading
       meal={meal}
       caption={joinCaption(meal.time, formatMacros(totals))}
+      secondCaption={hasShares ? t('plans.meal.energyShares', totals.energyShares) : undefined}
       trailing={
         <AppText variant="bodyStrong" color="primary">
           {formatKcal(totals.kcal)}

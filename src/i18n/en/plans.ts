@@ -44,7 +44,8 @@ export const plans = {
   },
   draft: {
     restored: 'Your unsaved draft was restored.',
-    outdated: 'Version {{version}} was saved after this draft began. Saving replaces it.',
+    outdated:
+      'Version {{version}} was saved after this draft began. Saving makes this draft the active plan instead.',
     failed: 'The draft could not be stored on this phone. Check its free space.',
     leaveTitle: 'This plan is not saved',
     keep: 'Keep as draft',
@@ -74,6 +75,7 @@ export const plans = {
     instructions: 'Meal instructions',
     next: 'Next · {{time}}',
     empty: 'No foods in this meal',
+    energyShares: 'Energy: P\u00a0{{protein}}% · C\u00a0{{carb}}% · F\u00a0{{fat}}%',
     other: 'Another meal',
     otherCaption: 'Choose its name and time',
     defaultName: 'Meal',
@@ -91,6 +93,7 @@ export const plans = {
     add: 'Add food',
     addTo: 'Add food to {{name}}',
     gramsOf: 'Grams of {{name}}',
+    name: 'Name for the patient',
     amount: 'Amount',
     measure: 'Measure',
     grams: 'Grams',
@@ -126,5 +129,7 @@ export const plans = {
     replaced: 'Version {{version}} is the active plan.',
     noMeals: 'This version has targets but no meals.',
     since: 'From {{date}}',
+    perKg: '{{amounts}}\u00a0g/kg',
+    weight: 'For {{weight}}\u00a0kg, the weight when this version was made',
   },
 };

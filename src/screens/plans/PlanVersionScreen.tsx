@@ -1,36 +1,31 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
-import { RowGroup } from '../../components/Card';
-import { Chip } from '../../components/Chip';
+import { ButtonRow } from '../../components/ButtonRow';
 import { FormSection } from '../../components/form/FormSection';
 import { IconButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
 import { MenuSheet } from '../../components/MenuSheet';
 import { Notice } from '../../components/Notice';
-import { OptionSheet } from '../../components/OptionSheet';
 import { AllergyNotice } from '../../components/patients/AllergyNotice';
 import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { DaySummary } from '../../components/plans/DaySummary';
 import { MealCard } from '../../components/plans/MealCard';
 import { Screen, ScreenFooter, ScrollContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { UnsentMark } from '../../components/sync/UnsentMark';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useFormatter } from '../../context/FormatterContext';
 import { calculateDayTotals } from '../../domain/nutrients';
-import { resolveDailyTargets } from '../../domain/plans/targets';
-import { findActivePlan, sortPlanVersions } from '../../domain/planVersions';
+import { findPlanWeight, resolveDailyTargets } from '../../domain/plans/targets';
+import { findActivePlan } from '../../domain/planVersions';
 import { createFileStem } from '../../helpers/fileName';
-import { joinCaption } from '../../helpers/text';
 import { useAction } from '../../hooks/useAction';
 import { usePatientRecords, useProfile, useRecord } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../types/navigation';
 import type { Patient, Plan } from '../../types/records';
-import { ButtonRow } from './ButtonRow';
 import { renderPlanDocument } from './planDocument';
 import { SaveTemplateSheet } from './sheets/SaveTemplateSheet';
-import { useLatestWeight } from './useLatestWeight';
+import { VersionSheet } from './sheets/VersionSheet';
+import { VersionRow } from './VersionRow';
 
 type Props = ScreenProps<'PlanVersion'>;
 
@@ -45,7 +40,7 @@ function PlanVersion({ patient, plan, plans, navigation }: VersionProps) {
   const formatter = useFormatter();
   const { sharing } = useAdapters();
   const author = useProfile();
-  const weightKg = useLatestWeight(patient.id);
+  const weightKg = findPlanWeight(plan, usePatientRecords('assessments', patient.id) ?? []);
   const [sheet, setSheet] = useState<'menu' | 'versions' | 'saveTemplate' | null>(null);
   const closeSheet = () => setSheet(null);
   const activePlan = findActivePlan(plans) ?? plan;
@@ -57,8 +52,6 @@ function PlanVersion({ patient, plan, plans, navigation }: VersionProps) {
       renderPlanDocument({ plan, patient, author, formatter, t }),
     ),
   );
-  const describeStart = ({ startDate }: Plan) =>
-    t('plans.versions.since', { date: formatter.formatDate(startDate) });
   const editButton = {
     icon: 'pencil-outline',
     label: t('common.edit'),
@@ -96,29 +89,14 @@ function PlanVersion({ patient, plan, plans, navigation }: VersionProps) {
           totals={calculateDayTotals(plan.meals)}
           targets={resolveDailyTargets(plan.kcalTarget, plan.macroTargets, weightKg)}
         />
-        <RowGroup>
-          <ListRow
-            title={t('plans.version', { version: plan.version })}
-            caption={joinCaption(
-              describeStart(plan),
-              plan.activeKcalTarget > 0 &&
-                t('plans.activeTarget', { kcal: formatter.formatNumber(plan.activeKcalTarget) }),
-            )}
-            trailing={
-              isActive ? (
-                <Chip tone="success" icon="check" label={t('plans.versions.active')} />
-              ) : (
-                <Chip tone="neutral" icon="lock-outline" label={t('plans.versions.readOnly')} />
-              )
-            }
-            hasChevron={plans.length > 1}
-            onPress={plans.length > 1 ? () => setSheet('versions') : undefined}
-          >
-            <UnsentMark recordId={plan.id} />
-          </ListRow>
-        </RowGroup>
+        <VersionRow
+          plan={plan}
+          isActive={isActive}
+          weightKg={weightKg}
+          onPress={plans.length > 1 ? () => setSheet('versions') : undefined}
+        />
         {plan.meals.map(meal => (
-          <MealCard key={meal.id} meal={meal} showsTotals />
+          <MealCard key={meal.id} meal={meal} allergies={patient.allergies} showsTotals />
         ))}
         {plan.meals.length === 0 && (
           <Notice tone="neutral" icon="silverware-fork-knife">
@@ -161,16 +139,9 @@ function PlanVersion({ patient, plan, plans, navigation }: VersionProps) {
         />
       )}
       {sheet === 'versions' && (
-        <OptionSheet
-          title={t('plans.versions.title')}
-          value={plan.id}
-          options={sortPlanVersions(plans)
-            .reverse()
-            .map(version => ({
-              value: version.id,
-              label: t('plans.version', { version: version.version }),
-              caption: joinCaption(version.name, describeStart(version)),
-            }))}
+        <VersionSheet
+          plans={plans}
+          selectedId={plan.id}
           onSelect={planId => navigation.setParams({ planId })}
           onClose={closeSheet}
         />

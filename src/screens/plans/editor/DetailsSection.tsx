@@ -8,14 +8,14 @@ import { FormChoice } from '../../../components/form/FormChoice';
 import { FormDateTime } from '../../../components/form/FormDateTime';
 import { FormNumber, FormText } from '../../../components/form/FormText';
 import { Icon } from '../../../components/Icon';
+import { InlineAction } from '../../../components/InlineAction';
 import { ListRow } from '../../../components/ListRow';
 import { Touchable } from '../../../components/Touchable';
 import { colors, spacing } from '../../../constants/theme';
 import { useFormatter } from '../../../context/FormatterContext';
 import { MACROS } from '../../../domain/nutrients';
 import { joinCaption } from '../../../helpers/text';
-import { InlineAction } from './InlineAction';
-import { hasMacroTargets, type MacroUnit } from './planDetails';
+import { hasMacroTargets, readNumbers, type MacroUnit } from './planDetails';
 import type { PlanEditorController } from './usePlanEditor';
 
 const MACRO_UNITS = ['percent', 'gramsPerKg'] as const;
@@ -55,17 +55,18 @@ interface Props {
 }
 
 export function DetailsSection({ controller, isExpanded, onToggle }: Props) {
-  const { form, editor, weightKg } = controller;
+  const { form, schema, editor, weightKg } = controller;
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
-  const { startDate, activeKcalTarget, macroUnit } = form.values;
+  const { formatDate, formatNumber } = useFormatter();
+  const { startDate, macroUnit } = form.values;
+  const activeKcalTarget = readNumbers(form.values, schema).activeKcalTarget ?? 0;
   const [showsMacros, setShowsMacros] = useState(false);
   if (!showsMacros && hasMacroTargets(form.values)) {
     setShowsMacros(true);
   }
   const caption = joinCaption(
     t('plans.details.starts', { date: formatDate(startDate) }),
-    Number(activeKcalTarget) > 0 && t('plans.activeTarget', { kcal: activeKcalTarget }),
+    activeKcalTarget > 0 && t('plans.activeTarget', { kcal: formatNumber(activeKcalTarget) }),
   );
 
   return (

@@ -6,12 +6,12 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
+import { InlineAction } from '../../../components/InlineAction';
 import { MealTotalsHeading } from '../../../components/plans/MealHeading';
 import { Touchable } from '../../../components/Touchable';
 import { colors, spacing, TOUCH_TARGET } from '../../../constants/theme';
 import { LIMITS } from '../../../types/generated/limits';
 import type { Meal } from '../../../types/records';
-import { InlineAction } from './InlineAction';
 import { ItemRow } from './ItemRow';
 import type { MealEditor } from './mealEditor';
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../../components/AppText';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { Form } from '../../../components/form/Form';
 import { FormSection } from '../../../components/form/FormSection';
 import { FormText } from '../../../components/form/FormText';
@@ -17,7 +18,6 @@ import { listItems } from '../../../domain/plans/mealEdits';
 import { getNextVersion } from '../../../domain/planVersions';
 import { joinCaption } from '../../../helpers/text';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
-import { ButtonRow } from '../ButtonRow';
 import { EditorSheets } from '../sheets/EditorSheets';
 import { DetailsSection } from './DetailsSection';
 import { LeaveGuard } from './LeaveGuard';
@@ -60,7 +60,7 @@ export function PlanEditor(options: PlanEditorOptions) {
       title={form.values.name.trim() || t(activePlan ? 'plans.plan' : 'plans.new')}
       subtitle={joinCaption(
         patient.name,
-        activePlan && t('plans.editor.editing', { version: activePlan.version }),
+        activePlan && !isOutdated && t('plans.editor.editing', { version: activePlan.version }),
         draft.status === 'saved' && t('plans.editor.draftSaved'),
       )}
       actions={
@@ -122,7 +122,7 @@ export function PlanEditor(options: PlanEditorOptions) {
           {hasMeals ? (
             <RunningSummary editor={editor} targets={targets} />
           ) : (
-            <StartOptions editor={editor} />
+            <StartOptions editor={editor} patientId={patient.id} />
           )}
           <DetailsSection
             controller={controller}

@@ -3,10 +3,12 @@ import { RowGroup } from '../../../components/Card';
 import { IconDisc } from '../../../components/Disc';
 import { ListRow } from '../../../components/ListRow';
 import type { MealEditor } from './mealEditor';
+import { useCopySources } from './useCopySources';
 
 /** The shortcuts of a plan that has no meals yet. */
-export function StartOptions({ editor }: { editor: MealEditor }) {
+export function StartOptions({ editor, patientId }: { editor: MealEditor; patientId: string }) {
   const { t } = useTranslation();
+  const canCopy = useCopySources(patientId)?.length !== 0;
   return (
     <RowGroup>
       <ListRow
@@ -15,13 +17,15 @@ export function StartOptions({ editor }: { editor: MealEditor }) {
         leading={<IconDisc icon="file-document-multiple-outline" size={34} />}
         onPress={() => editor.openSheet({ kind: 'templates' })}
       />
-      <ListRow
-        hasChevron
-        title={t('planTools.copy.start')}
-        caption={t('planTools.copy.caption')}
-        leading={<IconDisc icon="account-arrow-right-outline" size={34} />}
-        onPress={() => editor.openSheet({ kind: 'copyPlan' })}
-      />
+      {canCopy && (
+        <ListRow
+          hasChevron
+          title={t('planTools.copy.start')}
+          caption={t('planTools.copy.caption')}
+          leading={<IconDisc icon="account-arrow-right-outline" size={34} />}
+          onPress={() => editor.openSheet({ kind: 'copyPlan' })}
+        />
+      )}
     </RowGroup>
   );
 }

@@ -85,15 +85,23 @@ export function toPlanFields(output: yup.InferType<DetailsSchema>) {
   };
 }
 
-/** The targets typed so far. A field that is not yet valid counts as no target. */
+/** The numbers typed so far. A field that is empty or not yet valid is null. */
+export function readNumbers(details: PlanDetails, schema: DetailsSchema) {
+  const values = schema.cast(details, { assert: false });
+  const getNumber = (name: Macro | 'kcalTarget' | 'activeKcalTarget') =>
+    Number.isFinite(values[name]) ? values[name] : null;
+  return {
+    kcalTarget: getNumber('kcalTarget'),
+    activeKcalTarget: getNumber('activeKcalTarget'),
+    macroAmounts: mapMacros(getNumber),
+  };
+}
+
 export function readDailyTargets(
   details: PlanDetails,
   schema: DetailsSchema,
   weightKg: number | undefined,
 ): DailyTargets {
-  const values = schema.cast(details, { assert: false });
-  const getNumber = (name: Macro | 'kcalTarget') =>
-    Number.isFinite(values[name]) ? values[name] : null;
-  const macroTargets = { unit: details.macroUnit, ...mapMacros(getNumber) };
-  return resolveDailyTargets(getNumber('kcalTarget'), macroTargets, weightKg);
+  const { kcalTarget, macroAmounts } = readNumbers(details, schema);
+  return resolveDailyTargets(kcalTarget, { unit: details.macroUnit, ...macroAmounts }, weightKg);
 }

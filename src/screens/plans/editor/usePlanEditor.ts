@@ -6,11 +6,12 @@ import { useStore } from 'zustand';
 import { useFeedback } from '../../../context/FeedbackContext';
 import { useFormatter, useValidators } from '../../../context/FormatterContext';
 import { useSyncClient } from '../../../context/SessionContext';
+import { findLatestAssessment } from '../../../domain/assessmentOrder';
 import { getNextVersion, isNewVersion } from '../../../domain/planVersions';
 import { useForm } from '../../../hooks/useForm';
+import { usePatientRecords } from '../../../hooks/useRecords';
 import type { ScreenProps } from '../../../types/navigation';
 import type { CalendarDate, Patient, Plan } from '../../../types/records';
-import { useLatestWeight } from '../useLatestWeight';
 import { MealEditor, type MealsDraft } from './mealEditor';
 import {
   createDetailsSchema,
@@ -94,7 +95,9 @@ export function usePlanEditor({ patient, activePlan, storedDraft }: PlanEditorOp
     navigation.popTo('PlanVersion', { patientId, planId: plan.id });
   }
 
-  const weightKg = useLatestWeight(patientId);
+  const weightKg = findLatestAssessment(
+    usePatientRecords('assessments', patientId) ?? [],
+  )?.weightKg;
   const targets = useMemo(
     () => readDailyTargets(details, schema, weightKg),
     [details, schema, weightKg],

@@ -3,7 +3,7 @@ import { MenuSheet } from '../../../components/MenuSheet';
 import { getMealIcon } from '../../../components/plans/MealHeading';
 import { createMeal, positionMealByTime } from '../../../domain/plans/mealEdits';
 import type { Meal } from '../../../types/records';
-import type { MealEditor } from '../editor/mealEditor';
+import type { MealEditor, MealSheetRequest } from '../editor/mealEditor';
 
 const PRESETS = [
   ['breakfast', '07:30'],
@@ -17,12 +17,11 @@ const DEFAULT_TIME = '12:00';
 
 export function AddMealSheet({ editor }: { editor: MealEditor }) {
   const { t } = useTranslation();
-  const addMeal = (meal: Meal) => editor.updateMeals(meals => positionMealByTime(meals, meal));
 
-  function addCustomMeal() {
-    const meal = createMeal(t('plans.meal.defaultName'), DEFAULT_TIME);
-    addMeal(meal);
-    editor.openSheet({ kind: 'meal', mealId: meal.id });
+  /** The new meal can be off screen, so the sheet for its next step opens at once. */
+  function addMeal(meal: Meal, nextSheet: MealSheetRequest['kind']) {
+    editor.updateMeals(meals => positionMealByTime(meals, meal));
+    editor.openSheet({ kind: nextSheet, mealId: meal.id });
   }
 
   const presetActions = PRESETS.map(([key, time]) => {
@@ -31,7 +30,7 @@ export function AddMealSheet({ editor }: { editor: MealEditor }) {
       label: name,
       caption: time,
       icon: getMealIcon(time),
-      onPress: () => addMeal(createMeal(name, time)),
+      onPress: () => addMeal(createMeal(name, time), 'addFood'),
     };
   });
   return (
@@ -44,7 +43,7 @@ export function AddMealSheet({ editor }: { editor: MealEditor }) {
           label: t('plans.meal.other'),
           caption: t('plans.meal.otherCaption'),
           icon: 'pencil-outline',
-          onPress: addCustomMeal,
+          onPress: () => addMeal(createMeal(t('plans.meal.defaultName'), DEFAULT_TIME), 'meal'),
         },
       ]}
     />

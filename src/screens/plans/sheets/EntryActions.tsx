@@ -9,7 +9,7 @@ import { colors, radii, spacing } from '../../../constants/theme';
 import { useFeedback } from '../../../context/FeedbackContext';
 import { insertEntry, moveEntry, removeEntry } from '../../../domain/plans/mealEdits';
 
-interface ActionTileProps {
+interface EditButtonProps {
   icon: IconName;
   label: string;
   color?: 'primary' | 'danger';
@@ -17,7 +17,7 @@ interface ActionTileProps {
   onPress(): void;
 }
 
-function ActionTile({ icon, label, color = 'primary', isDisabled, onPress }: ActionTileProps) {
+function EditButton({ icon, label, color = 'primary', isDisabled, onPress }: EditButtonProps) {
   return (
     <Touchable aria-label={label} disabled={isDisabled} onPress={onPress} style={styles.tile}>
       <Icon name={icon} color={colors[color]} />
@@ -64,25 +64,25 @@ export function EntryActions<Entry extends { id: string }>(props: Props<Entry>) 
 
   return (
     <Columns minimumWidth={66} gap={spacing.xs}>
-      <ActionTile
+      <EditButton
         icon="arrow-up"
         label={t('plans.actions.moveUp')}
         isDisabled={index === 0}
         onPress={() => applyEdit(current => moveEntry(current, entry, index - 1))}
       />
-      <ActionTile
+      <EditButton
         icon="arrow-down"
         label={t('plans.actions.moveDown')}
         isDisabled={index === entries.length - 1}
         onPress={() => applyEdit(current => moveEntry(current, entry, index + 1))}
       />
-      <ActionTile
+      <EditButton
         icon="content-copy"
         label={t('plans.actions.duplicate')}
         isDisabled={entries.length >= maximumCount}
         onPress={() => applyEdit(current => insertEntry(current, index + 1, copyEntry(entry)))}
       />
-      <ActionTile
+      <EditButton
         icon="trash-can-outline"
         color="danger"
         label={t('plans.actions.remove')}

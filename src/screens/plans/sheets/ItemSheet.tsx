@@ -17,6 +17,7 @@ import type { MealEditor } from '../editor/mealEditor';
 import { useAmountInput } from '../editor/useAmountInput';
 import { EntryActions } from './EntryActions';
 import { MeasureChoice } from './MeasureChoice';
+import { NameField } from './NameField';
 import { SubstitutionList } from './SubstitutionList';
 
 interface Props {
@@ -60,6 +61,12 @@ export function ItemSheet({ editor, meal, item, allergies }: Props) {
               unit={item.measure ? undefined : t('units.g')}
               hint={item.measure ? formatAmount(item) : undefined}
               error={error}
+            />
+            <NameField
+              label={t('plans.item.name')}
+              initialName={item.foodName}
+              maxLength={LIMITS.MealItem.foodName.maxLength}
+              onChange={foodName => replaceItem({ ...item, foodName })}
             />
           </Card>
           <SubstitutionList

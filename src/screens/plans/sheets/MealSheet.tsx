@@ -10,18 +10,12 @@ import { LIMITS } from '../../../types/generated/limits';
 import type { Meal } from '../../../types/records';
 import type { MealEditor } from '../editor/mealEditor';
 import { EntryActions } from './EntryActions';
+import { NameField } from './NameField';
 
 /** Edits apply as they are typed, so closing the sheet loses nothing. */
 export function MealSheet({ editor, meal }: { editor: MealEditor; meal: Meal }) {
   const { t } = useTranslation();
-  const [originalName] = useState(meal.name);
-  const [name, setName] = useState(meal.name);
   const [instructions, setInstructions] = useState(meal.instructions);
-
-  function changeName(text: string) {
-    setName(text);
-    editor.updateMeal(meal.id, { name: text.trim() || originalName });
-  }
 
   function changeInstructions(text: string) {
     setInstructions(text);
@@ -33,13 +27,11 @@ export function MealSheet({ editor, meal }: { editor: MealEditor; meal: Meal }) 
       {closeSheet => (
         <>
           <Card>
-            <TextField
+            <NameField
               label={t('plans.meal.name')}
-              value={name}
-              placeholder={originalName}
+              initialName={meal.name}
               maxLength={LIMITS.Meal.name.maxLength}
-              selectTextOnFocus
-              onChangeText={changeName}
+              onChange={name => editor.updateMeal(meal.id, { name })}
             />
             <PickerField
               label={t('plans.meal.time')}

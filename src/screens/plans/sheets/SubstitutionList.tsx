@@ -4,6 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { AllergyFlag } from '../../../components/foods/AllergyFlag';
 import { IconButton } from '../../../components/IconButton';
+import { InlineAction } from '../../../components/InlineAction';
 import { usePlanFormatter } from '../../../components/plans/planFormatter';
 import { colors, spacing } from '../../../constants/theme';
 import { calculateTotals } from '../../../domain/nutrients';
@@ -12,7 +13,6 @@ import { joinCaption } from '../../../helpers/text';
 import { LIMITS } from '../../../types/generated/limits';
 import type { FoodPortion, MealItem } from '../../../types/records';
 import { AmountError, GramsInput } from '../editor/GramsInput';
-import { InlineAction } from '../editor/InlineAction';
 import { useAmountInput } from '../editor/useAmountInput';
 
 interface RowProps {
@@ -79,7 +79,7 @@ export function SubstitutionList({ item, allergies, onChange, onAdd }: Props) {
       <AppText variant="bodyStrong" role="heading">
         {t('plans.substitutions.title')}
       </AppText>
-      <AppText variant="small" color="secondaryText">
+      <AppText variant="small" color="secondaryText" style={styles.hint}>
         {t('plans.substitutions.hint')}
       </AppText>
       {substitutions.map((substitute, index) => (
@@ -109,6 +109,7 @@ export function SubstitutionList({ item, allergies, onChange, onAdd }: Props) {
 
 const styles = StyleSheet.create({
   card: { paddingBottom: 4, gap: 0 },
+  hint: { marginBottom: 4 },
   substitution: {
     paddingVertical: 8,
     gap: 4,

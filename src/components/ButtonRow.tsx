@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { Button, type ButtonProps } from '../../components/Button';
-import { spacing } from '../../constants/theme';
+import { Button, type ButtonProps } from './Button';
+import { spacing } from '../constants/theme';
 
 interface Props {
   secondary: ButtonProps | undefined;

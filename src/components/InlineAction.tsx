@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Icon, type IconName } from '../../../components/Icon';
-import { Touchable } from '../../../components/Touchable';
-import { spacing, TOUCH_TARGET } from '../../../constants/theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+import { spacing, TOUCH_TARGET } from '../constants/theme';
 
 interface Props {
   icon: IconName;
