@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, Platform, StatusBar } from 'react-native';
+import { BackHandler, Modal, Platform, StatusBar } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 interface Props {
@@ -7,12 +7,9 @@ interface Props {
   children: ReactNode;
 }
 
-/** The back button does not close the overlay. */
-function ignoreBackButton(): void {}
-
 /**
  * Shows `children` above everything, including the native modals of sheets and dialogs. Android
- * stacks modals, whereas iOS refuses to present one beside another.
+ * stacks modals, whereas iOS refuses to present one beside another. The back button leaves the app.
  */
 export function WindowOverlay({ label, children }: Props) {
   return (
@@ -25,7 +22,7 @@ export function WindowOverlay({ label, children }: Props) {
           statusBarTranslucent
           navigationBarTranslucent
           aria-label={label}
-          onRequestClose={ignoreBackButton}
+          onRequestClose={() => BackHandler.exitApp()}
         >
           {children}
         </Modal>
