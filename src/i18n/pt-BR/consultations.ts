@@ -45,7 +45,7 @@ export const consultations: typeof en.consultations = {
     body: 'Toque para voltar ao Alecrim',
   },
   recorder: {
-    limit: 'Encerra automaticamente em {{time}}',
+    limit: 'Encerra sozinha ao chegar a {{time}}',
     limitReached: 'A gravação parou no limite de {{minutes}} minutos.',
     pause: 'Pausar',
     paused: 'Pausada',

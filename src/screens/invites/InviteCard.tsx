@@ -4,7 +4,6 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
-import { IconButton } from '../../components/IconButton';
 import { spacing } from '../../constants/theme';
 import { useFormatter } from '../../context/FormatterContext';
 import { getInviteState } from '../../domain/invites';
@@ -38,8 +37,8 @@ function OpenInvite({ patient, code, expiresAt }: OpenInviteProps) {
   const expiry = `${formatDate(date, 'weekday')}, ${time}`;
   const message = t('invites.message', { name: getFirstName(patient.name), code, expiry });
   return (
-    <View style={styles.row}>
-      <View style={styles.text}>
+    <>
+      <View>
         <AppText variant="figure" color="primary" selectable style={styles.code}>
           {code}
         </AppText>
@@ -47,12 +46,12 @@ function OpenInvite({ patient, code, expiresAt }: OpenInviteProps) {
           {t('invites.validUntil', { expiry })}
         </AppText>
       </View>
-      <IconButton
+      <Button
         icon="share-variant-outline"
         label={t('invites.share')}
         onPress={() => sendMessage(patient.phone, message)}
       />
-    </View>
+    </>
   );
 }
 
@@ -87,7 +86,7 @@ export function InviteCard({ patient }: { patient: Patient }) {
         />
       ) : (
         <Button
-          variant="outline"
+          variant={invite.status === 'open' ? 'text' : 'outline'}
           icon={invite.status === 'none' ? 'account-plus-outline' : 'refresh'}
           label={t('invites.generate')}
           isBusy={generation.isRunning}
@@ -107,6 +106,5 @@ export function InviteCard({ patient }: { patient: Patient }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   title: { flexGrow: 1 },
-  text: { flexGrow: 1, flexShrink: 1 },
   code: { letterSpacing: 4 },
 });
