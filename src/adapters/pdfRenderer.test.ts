@@ -35,3 +35,7 @@ test("Android resolves fonts against the app's assets", async () => {
     html: expect.stringContaining("url('Literata-Regular.ttf')"),
   });
 });
+
+test("the part of the document that fits Android's system log is blank", async () => {
+  expect((await getNativeOptions('android'))?.html.slice(0, 4096).trim()).toBe('');
+});

@@ -8,6 +8,8 @@ const A4_POINTS = { width: 595, height: 842 };
 const PAGE_MARGIN_POINTS = 45;
 /** On iOS the library always resolves URLs against the app bundle, which holds the fonts. */
 const ANDROID_FONT_DIRECTORY = 'file:///android_asset/fonts/';
+/** On Android the library logs its options. A log entry ends at 4 kB, within this blank prefix. */
+const ANDROID_LOG_PADDING = ' '.repeat(4096);
 
 /** A web view does not see the fonts that the app registers. */
 function addFontFaces(markup: string): string {
@@ -30,7 +32,7 @@ export async function renderPdf(document: Html): Promise<string> {
     ...A4_POINTS,
     ...(Platform.OS === 'ios'
       ? { html: removePageRule(markup), padding: PAGE_MARGIN_POINTS, bgColor: colors.card }
-      : { html: markup, baseURL: ANDROID_FONT_DIRECTORY }),
+      : { html: ANDROID_LOG_PADDING + markup, baseURL: ANDROID_FONT_DIRECTORY }),
   });
   return filePath;
 }
