@@ -11,7 +11,7 @@ import {
   putActivityDay,
   redeemInvite,
 } from '../services/companion.service';
-import { UnreadableValueError, type EncryptedStore } from '../storage/encryptedStore';
+import type { EncryptedStore } from '../storage/encryptedStore';
 import {
   applyDelivery,
   applyHealthDays,
@@ -45,15 +45,9 @@ export class CompanionClient {
   }
 
   async loadState(): Promise<void> {
-    try {
-      const stored = await this.store.readValue<CompanionState>(STORAGE_KEY);
-      this.state.setState(stored ?? INITIAL_COMPANION_STATE, true);
-    } catch (error) {
-      // The server and the health store hold the originals of a corrupt value.
-      if (!(error instanceof UnreadableValueError)) {
-        throw error;
-      }
-    }
+    // The server and the health store hold the originals of a corrupt value.
+    const stored = await this.store.readValueIfIntact<CompanionState>(STORAGE_KEY);
+    this.state.setState(stored ?? INITIAL_COMPANION_STATE, true);
   }
 
   /** Syncs now and on each return to the foreground. Returns the function that stops it. */

@@ -42,7 +42,7 @@ export class LocalState {
   static async load(store: EncryptedStore): Promise<LocalState> {
     const [queue, generation = 0] = await Promise.all([
       MutationQueue.load(store),
-      store.readValue<number>(GENERATION_KEY).catch(ignoreUnreadableValue),
+      store.readValueIfIntact<number>(GENERATION_KEY),
     ]);
     const state = new LocalState(store, queue, new Replica(store, generation));
     await state.accessReplica(async replica => {
@@ -138,11 +138,5 @@ export class LocalState {
     this.replica = replica;
     this.publishChanges();
     await previous.erase();
-  }
-}
-
-function ignoreUnreadableValue(error: unknown): undefined {
-  if (!(error instanceof UnreadableValueError)) {
-    throw error;
   }
 }
