@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../constants/theme';
 import type { Confirmation } from '../../context/FeedbackContext';
 import { AppText } from '../AppText';
@@ -19,6 +20,11 @@ export function ConfirmationDialog({
   onAnswer,
 }: Props) {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const safeArea = {
+    paddingTop: insets.top + spacing.md,
+    paddingBottom: insets.bottom + spacing.md,
+  };
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
@@ -28,7 +34,7 @@ export function ConfirmationDialog({
       aria-label={title}
       onRequestClose={() => onAnswer(false)}
     >
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.center}>
+      <ScrollView style={styles.scrim} contentContainerStyle={[styles.center, safeArea]}>
         <View style={styles.dialog}>
           <AppText variant="heading" role="heading" align="center">
             {title}
@@ -56,7 +62,12 @@ export function ConfirmationDialog({
 
 const styles = StyleSheet.create({
   scrim: { backgroundColor: colors.scrim },
-  center: { flexGrow: 1, padding: spacing.lg, alignItems: 'center', justifyContent: 'center' },
+  center: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   dialog: {
     width: '100%',
     maxWidth: 360,
