@@ -1,19 +1,35 @@
-import { DEMO_TIME_ZONE } from '../../dev/seed/apiSession';
-import { toInstant } from '../../src/helpers/calendar';
+import type { DemoPractice } from '../../dev/seed';
+import { listWeekDates } from '../../src/domain/periods';
+import { countDaysBetween } from '../../src/helpers/calendar';
+import { createAppointment, getDate, getInstant } from '../support/practiceRecords';
 import { defineScene } from '../support/screenshots';
 
+/** Books this week's other working days, at times that the demo practice leaves free. */
+async function fillWeek({ api, patients }: DemoPractice) {
+  const patientIds = Object.values(patients).map(patient => patient.id);
+  const dayOffsets = listWeekDates(getDate())
+    .slice(0, 5)
+    .map(date => countDaysBetween(getDate(), date))
+    .filter(dayOffset => dayOffset !== 0);
+  const slots = dayOffsets.flatMap(dayOffset =>
+    ['08:00', dayOffset % 2 === 0 ? '12:00' : '13:00'].map(time => ({ dayOffset, time })),
+  );
+  for (const [index, { dayOffset, time }] of slots.entries()) {
+    await createAppointment(api, patientIds[index % patientIds.length] as string, {
+      start: getInstant(time, dayOffset),
+      status: dayOffset < 0 ? 'attended' : 'scheduled',
+      price: 0,
+    });
+  }
+}
+
 defineScene('schedule', async ({ phone, t, demo, capture }) => {
-  const getInstant = (time: string) => toInstant({ date: demo.getDate(0), time }, DEMO_TIME_ZONE);
   const bookSlot = (time: string) =>
     phone.tap(t('schedule.bookSlot', { day: t('common.today'), time }));
+  await fillWeek(demo);
   await phone.page.clock.setSystemTime(getInstant('09:40'));
   await phone.launch(demo.api);
   await phone.expectText(t('finance.paymentsDue'));
-  await capture('home');
-  await phone.tap(t('tabs.create'));
-  await capture('create');
-  await phone.tap(t('common.close'));
-
   await phone.openTab(t('tabs.schedule'));
   await capture('day');
   await phone.tapRow('Ana Ribeiro');
@@ -38,15 +54,13 @@ defineScene('schedule', async ({ phone, t, demo, capture }) => {
   await phone.expectText(t('sync.offline'));
   await capture('day-offline');
 
-  await demo.api.saveRecord('appointments', {
-    patientId: demo.patients.elisa.id,
+  await createAppointment(demo.api, demo.patients.elisa.id, {
     start: getInstant('09:30'),
     durationMin: 30,
-    type: 'return',
-    price: 200,
   });
   await phone.setControl('connection', 'online');
   await phone.expectText(new RegExp(t('sync.mark.failed')));
+  await capture('day-lost-slot');
   await phone.tapRow('Maria');
   await capture('lost-slot');
   await phone.tap(t('common.close'));
@@ -67,25 +81,30 @@ defineScene('schedule-loading', async ({ phone, t, demo, capture }) => {
   await capture('finance');
 });
 
-defineScene('home-new', async ({ phone, t, account, capture }) => {
-  await phone.launch(account);
-  await phone.expectText(t('home.welcome.title'));
-  await capture('first-steps');
-  await phone.openTab(t('tabs.finance'));
-  await phone.expectText(t('finance.empty.all'));
-  await capture('finance');
-  const patient = {
-    name: 'Ana Ribeiro',
-    birthDate: '1990-03-15',
-    sex: 'F',
-    heightCm: 170,
-  } as const;
-  await account.saveRecord('patients', patient);
-  await phone.openTab(t('tabs.home'));
-  await phone.expectText(t('home.next.noneTitle'));
-  await capture('no-appointments');
-  await phone.openPatient(patient.name);
-  await phone.openTab(t('patients.tabs.payments'));
-  await phone.expectText(t('finance.empty.patient'));
-  await capture('patient-payments');
+defineScene('appointment', async ({ phone, t, demo, capture }) => {
+  await phone.launch(demo.api);
+  await phone.expectText(t('finance.paymentsDue'));
+  await phone.tap(t('tabs.create'));
+  await phone.tap(t('home.create.appointment'));
+  await phone.tap(t('schedule.form.save'));
+  await capture('form-errors');
+
+  await phone.restart();
+  await phone.tapRow('Bruno Lima 08:30');
+  await capture('attended');
+  await phone.tap(t('schedule.actions.bookAgain'));
+  const name = t('schedule.form.followUp', { time: '08:30' });
+  await phone.page.getByRole('radiogroup', { name }).getByRole('radio').nth(1).click();
+  await capture('follow-up');
+
+  await phone.restart();
+  await phone.tapRow('Bruno Lima 08:30');
+  await phone.tap(t('schedule.actions.undoAttended'));
+  await phone.expectText(t('schedule.unpaidPayment.title'));
+  await capture('undo-attended');
+  await phone.tap(t('schedule.unpaidPayment.keep'));
+  await phone.tapRow('Bruno Lima 08:30');
+  await phone.tap(t('schedule.actions.edit'));
+  await phone.getButton(t('schedule.delete.action')).scrollIntoViewIfNeeded();
+  await capture('form-edit');
 });

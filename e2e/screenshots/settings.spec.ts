@@ -22,6 +22,16 @@ defineScene('settings', async ({ phone, t, demo, capture }) => {
   await phone.fillFields({ [t('settings.fields.pixKey')]: '123.456.789-00' });
   await phone.tap(t('common.save'));
   await capture('pix-refused');
+
+  await phone.restart();
+  await phone.tap(t('settings.title'));
+  await phone.setControl('connection', 'offline');
+  await phone.tapRow('Marina Costa');
+  await phone.fillFields({ [t('settings.fields.name')]: demo.patients.maria.name });
+  await capture('profile');
+  await phone.tap(t('common.save'));
+  await phone.expectText(t('settings.unsentCount', { count: 1 }));
+  await capture('long-name-offline');
 });
 
 defineScene('sync', async ({ phone, t, demo, capture }) => {
