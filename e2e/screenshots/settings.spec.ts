@@ -16,6 +16,9 @@ defineScene('settings', async ({ phone, t, demo, capture }) => {
   await capture('region');
   await phone.tapRow(`${t('settings.fields.currency')}, `);
   await capture('currency');
+  await phone.tapRow('Euro');
+  await phone.tapRow(`${t('settings.fields.timeZone')}, `);
+  await capture('time-zone');
   await phone.restart();
   await phone.tap(t('settings.title'));
   await phone.tapRow(t('settings.pix'));

@@ -20,6 +20,18 @@ export const settings = {
   timeZoneUnsupported: 'This phone does not know that time zone. Choose a nearby city.',
   unsentCount_one: '{{count}} change not sent yet',
   unsentCount_other: '{{count}} changes not sent yet',
+  regions: {
+    Africa: 'Africa',
+    America: 'Americas',
+    Antarctica: 'Antarctica',
+    Arctic: 'Arctic',
+    Asia: 'Asia',
+    Atlantic: 'Atlantic Ocean',
+    Australia: 'Australia',
+    Europe: 'Europe',
+    Indian: 'Indian Ocean',
+    Pacific: 'Pacific Ocean',
+  },
   fields: {
     name: 'Name',
     registerNumber: 'Professional register number',

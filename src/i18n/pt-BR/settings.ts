@@ -23,6 +23,18 @@ export const settings: typeof en.settings = {
   timeZoneUnsupported: 'Este celular não conhece esse fuso. Escolha uma cidade próxima.',
   unsentCount_one: '{{count}} alteração ainda não enviada',
   unsentCount_other: '{{count}} alterações ainda não enviadas',
+  regions: {
+    Africa: 'África',
+    America: 'Américas',
+    Antarctica: 'Antártida',
+    Arctic: 'Ártico',
+    Asia: 'Ásia',
+    Atlantic: 'Oceano Atlântico',
+    Australia: 'Austrália',
+    Europe: 'Europa',
+    Indian: 'Oceano Índico',
+    Pacific: 'Oceano Pacífico',
+  },
   fields: {
     name: 'Nome',
     registerNumber: 'Registro profissional',

@@ -65,8 +65,10 @@ function SearchableField({ name, deviceId, ids, describe }: FieldProps) {
 }
 
 export function RegionFields() {
+  const { t } = useTranslation();
   const { language } = useFormatter();
   const { deviceLocale } = useAdapters();
+  const regionNames: Record<string, string> = t('settings.regions', { returnObjects: true });
   return (
     <>
       <SearchableField
@@ -80,7 +82,11 @@ export function RegionFields() {
         deviceId={deviceLocale.getTimeZone()}
         ids={TIME_ZONES}
         describe={timeZone =>
-          buildChoice(timeZone, getCityName(timeZone), timeZone.split('/')[0] ?? '')
+          buildChoice(
+            timeZone,
+            getCityName(timeZone),
+            regionNames[timeZone.split('/')[0] ?? ''] ?? '',
+          )
         }
       />
     </>
