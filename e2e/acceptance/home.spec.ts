@@ -24,7 +24,7 @@ test('a practice in another currency is not asked for a Pix key', async ({ phone
 test('a practice that has not downloaded is not shown as empty', async ({ phone, account }) => {
   await createPatient(account);
   await phone.launch(account, { connection: 'offline' });
-  await phone.expectText('Your practice has not downloaded yet');
+  await phone.expectText('Not downloaded yet');
   await phone.setControl('connection', 'online');
   await phone.expectText('Your schedule is clear');
 });
@@ -56,5 +56,20 @@ test('the centre button asks for the patient of an assessment', async ({ phone, 
   await phone.tap('Create');
   await phone.tap('Assessment');
   await phone.tapRow('Ana Ribeiro');
+  await expect(phone.getField('Weight')).toBeVisible();
+});
+
+test('a patient created from the centre button goes on to the assessment', async ({
+  phone,
+  account,
+}) => {
+  await phone.launch(account);
+  await phone.tap('Create');
+  await phone.tap('Assessment');
+  await phone.tap('New patient');
+  await phone.fillFields({ Name: 'Ana Ribeiro', Height: '170' });
+  await phone.pickDateOrTime('Birth date', '1990-03-15');
+  await phone.chooseRadio('Female');
+  await phone.tap('Save patient');
   await expect(phone.getField('Weight')).toBeVisible();
 });

@@ -68,6 +68,15 @@ test('the form says that a free appointment adds no payment', async ({ phone, ac
   await phone.expectText('At a price of 0, marking it attended adds no payment.');
 });
 
+test('the form says that a new price leaves the existing payment', async ({ phone, account }) => {
+  await createAppointment(account, (await createPatient(account)).id, { status: 'attended' });
+  await phone.launch(account);
+  await phone.openTab('Schedule');
+  await phone.tapRow('Ana Ribeiro');
+  await phone.tap('Edit or reschedule');
+  await phone.expectText(/^It already has a payment/);
+});
+
 test('a tapped slot books its time with the default price and duration', async ({
   phone,
   account,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useFormatter } from '../../context/FormatterContext';
 import type { PaymentTotals } from '../../domain/payments';
@@ -7,11 +7,15 @@ import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { AppText } from '../AppText';
 import { MeterBar } from '../MeterBar';
 
+/** Below this screen width, a five-digit total needs the smaller figure to share its row. */
+const LARGE_FIGURE_MINIMUM_WIDTH = 360;
+
 /** Received and outstanding, for a `SummaryCard`. `totals` is undefined while loading. */
 export function TotalsSummary({ totals }: { totals: PaymentTotals | undefined }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const hasLargeText = useHasLargeText();
+  const isNarrow = useWindowDimensions().width < LARGE_FIGURE_MINIMUM_WIDTH;
   const { received = 0, outstanding = 0 } = totals ?? {};
   const formatTotal = (amount: number) => (totals ? formatMoney(amount) : '—');
   return (
@@ -21,7 +25,7 @@ export function TotalsSummary({ totals }: { totals: PaymentTotals | undefined })
           <AppText variant="caption" color="summarySecondaryText">
             {t('finance.received')}
           </AppText>
-          <AppText variant={hasLargeText ? 'title' : 'figure'} color="figure">
+          <AppText variant={hasLargeText || isNarrow ? 'title' : 'figure'} color="figure">
             {formatTotal(received)}
           </AppText>
         </View>

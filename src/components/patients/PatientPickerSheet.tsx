@@ -10,7 +10,7 @@ import { PatientRow } from './PatientRow';
 
 interface Props {
   /** The screen that receives a patient who is created from the picker, as `patientId`. */
-  nextRoute?: PatientTaskRoute;
+  nextRoute: PatientTaskRoute;
   onSelect(patient: Patient): void;
   onClose(): void;
 }

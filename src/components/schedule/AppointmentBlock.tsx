@@ -41,12 +41,14 @@ export function AppointmentBlock({ block, minuteHeight, isCompact, onPress }: Pr
   const { text: color, tint } = tones[syncState === 'failed' ? 'danger' : appearance.tone];
   const statusIcon =
     status === 'scheduled' && type === 'online' ? 'video-outline' : appearance.icon;
-  const icon = syncState === 'synced' ? statusIcon : SYNC_ICONS[syncState];
+  const iconSize = isCompact ? 13 : 20;
   const syncText = syncState !== 'synced' && t(`sync.mark.${syncState}`);
   const statusText = t(`schedule.status.${status}`);
   const nameStyle = [{ color }, status === 'cancelled' && styles.cancelled];
   const caption = joinCaption(formatCaption(appointment), syncText);
   const fitsFirstName = width / fontScale / columnCount >= FIRST_NAME_MINIMUM_WIDTH;
+  // Part of the accessible name too, since voice control matches the visible text.
+  const initials = isCompact && !fitsFirstName && getInitials(name);
   const dayText = formatDay(toWallClock(appointment.start, timeZone).date);
 
   return (
@@ -62,7 +64,7 @@ export function AppointmentBlock({ block, minuteHeight, isCompact, onPress }: Pr
       ]}
     >
       <Touchable
-        aria-label={joinCaption(name, caption, statusText, dayText)}
+        aria-label={joinCaption(name, caption, statusText, dayText, initials)}
         onPress={() => onPress()}
         style={[
           styles.block,
@@ -79,7 +81,7 @@ export function AppointmentBlock({ block, minuteHeight, isCompact, onPress }: Pr
         >
           {isCompact ? (
             <AppText variant="smallLabel" numberOfLines={1} style={nameStyle}>
-              {fitsFirstName ? getFirstName(name) : getInitials(name)}
+              {initials || getFirstName(name)}
             </AppText>
           ) : (
             <View style={styles.texts}>
@@ -91,7 +93,12 @@ export function AppointmentBlock({ block, minuteHeight, isCompact, onPress }: Pr
               </AppText>
             </View>
           )}
-          <Icon name={icon} size={isCompact ? 13 : 20} color={color} />
+          <View style={isCompact && styles.iconRow}>
+            <Icon name={statusIcon} size={iconSize} color={color} />
+            {syncState !== 'synced' && (
+              <Icon name={SYNC_ICONS[syncState]} size={iconSize} color={color} />
+            )}
+          </View>
         </View>
       </Touchable>
     </View>
@@ -106,6 +113,7 @@ const styles = StyleSheet.create({
   label: { flex: 1, alignItems: 'center' },
   wide: { paddingHorizontal: spacing.card, flexDirection: 'row', gap: spacing.xs },
   compact: { justifyContent: 'center' },
+  iconRow: { flexDirection: 'row' },
   texts: { flex: 1 },
   cancelled: { textDecorationLine: 'line-through' },
 });

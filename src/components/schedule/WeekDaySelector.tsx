@@ -1,16 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { colors, radii } from '../../constants/theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { colors, radii, typography } from '../../constants/theme';
 import { useFormatter } from '../../context/FormatterContext';
 import { isBlocking } from '../../domain/appointments';
 import { joinCaption } from '../../helpers/text';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { CalendarDate } from '../../types/records';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 import type { ScheduleDay } from './DayColumn';
 import { SwipeArea, type SwipeDirection } from './SwipeArea';
 import { HOUR_LABEL_WIDTH } from './TimeGrid';
+
+/** Seven weekday names share one row, and their initials would be ambiguous. */
+const WEEKDAY_MAXIMUM_SCALE = 1.25;
 
 interface Props {
   days: ScheduleDay[];
@@ -23,13 +25,16 @@ interface Props {
 export function WeekDaySelector({ days, selectedDate, onSelect, onSwipe }: Props) {
   const { t } = useTranslation();
   const { today, formatDate } = useFormatter();
-  const hasLargeText = useHasLargeText();
+  const weekdayScale = Math.min(useWindowDimensions().fontScale, WEEKDAY_MAXIMUM_SCALE);
+  const weekdaySize = {
+    fontSize: typography.small.fontSize * weekdayScale,
+    lineHeight: typography.small.lineHeight * weekdayScale,
+  };
   return (
     <SwipeArea onSwipe={onSwipe} style={selectedDate ? styles.selector : styles.columnHeads}>
       {days.map(({ date, blocks }) => {
         const isSelected = date === selectedDate;
         const count = blocks.filter(block => isBlocking(block.appointment)).length;
-        const weekday = formatDate(date, 'weekdayOnly');
         return (
           <Touchable
             key={date}
@@ -50,8 +55,13 @@ export function WeekDaySelector({ days, selectedDate, onSelect, onSwipe }: Props
                 isSelected && styles.selected,
               ]}
             >
-              <AppText variant="small" color={isSelected ? 'onPrimary' : 'secondaryText'}>
-                {hasLargeText ? weekday.charAt(0) : weekday}
+              <AppText
+                variant="small"
+                color={isSelected ? 'onPrimary' : 'secondaryText'}
+                allowFontScaling={false}
+                style={weekdaySize}
+              >
+                {formatDate(date, 'weekdayOnly')}
               </AppText>
               <AppText variant="bodyStrong" color={isSelected ? 'onPrimary' : 'text'}>
                 {Number(date.slice(8))}

@@ -11,8 +11,8 @@ export const home = {
   },
   unmarked: { title: 'Attendance to mark', count: '{{listedCount}} of {{totalCount}}' },
   notDownloaded: {
-    title: 'Your practice has not downloaded yet',
-    message: 'It needs a connection once. After that, this phone works without a signal.',
+    title: 'Not downloaded yet',
+    message: 'Your practice needs a connection to reach this phone. After that, it works offline.',
   },
   welcome: {
     title: 'Welcome to Alecrim',

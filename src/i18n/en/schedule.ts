@@ -68,8 +68,11 @@ export const schedule = {
     details: 'Details',
     date: 'Date',
     followUp: 'Return on the same weekday, at {{time}}',
-    statusHint: 'Marking it attended adds a pending payment.',
-    freeStatusHint: 'At a price of 0, marking it attended adds no payment.',
+    billing: {
+      automatic: 'Marking it attended adds a pending payment.',
+      free: 'At a price of 0, marking it attended adds no payment.',
+      billed: 'It already has a payment. A new price does not change that payment.',
+    },
     conflict: '{{name}} is booked for {{time}}.',
     useFreeTime: 'Next free time: {{time}}',
     save: 'Save appointment',

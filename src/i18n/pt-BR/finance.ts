@@ -13,7 +13,7 @@ export const finance: typeof en.finance = {
   status: { pending: 'Pendente', paid: 'Pago', overdue: 'Vencido' },
   filter: { all: 'Todos', pending: 'Pendentes', paid: 'Pagos', overdue: 'Vencidos' },
   method: { pix: 'Pix', cash: 'Dinheiro', card: 'Cartão', transfer: 'Transferência' },
-  methodShort: { pix: 'Pix', cash: 'Dinheiro', card: 'Cartão', transfer: 'Transf.' },
+  methodShort: { pix: 'Pix', cash: 'Dinheiro', card: 'Cartão', transfer: 'TED' },
   payment: 'Pagamento',
   payments: 'Pagamentos',
   paymentsDue: 'A receber',

@@ -13,7 +13,7 @@ export const home: typeof en.home = {
   },
   unmarked: { title: 'Presenças a registrar', count: '{{listedCount}} de {{totalCount}}' },
   notDownloaded: {
-    title: 'Seus dados ainda não foram baixados',
+    title: 'Dados ainda não baixados',
     message: 'É preciso ter conexão só na primeira vez. Depois, este celular funciona sem sinal.',
   },
   welcome: {
@@ -23,7 +23,7 @@ export const home: typeof en.home = {
   },
   steps: {
     title: 'Prepare seu consultório',
-    consultations: { title: 'Defina o preço da consulta', caption: 'Já vem preenchido ao agendar' },
+    consultations: { title: 'Defina seu preço', caption: 'Vale para novas consultas' },
     profile: { title: 'Informe seu registro', caption: 'Aparece nos planos e recibos' },
     pix: { title: 'Informe sua chave Pix', caption: 'Cada cobrança ganha um QR code' },
   },

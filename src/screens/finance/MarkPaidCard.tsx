@@ -37,7 +37,9 @@ export function MarkPaidCard({ payment }: { payment: Payment }) {
             key={method}
             icon={METHOD_ICONS[method]}
             label={t(`finance.methodShort.${method}`)}
-            aria-label={t('finance.markPaid.action', { method: t(`finance.method.${method}`) })}
+            aria-label={t('finance.markPaid.action', {
+              method: t(`finance.methodShort.${method}`),
+            })}
             onPress={() => markPaid.run(method)}
           />
         ))}

@@ -46,6 +46,7 @@ export function CreateSheet({ onClose }: { onClose(): void }) {
   if (patientRoute) {
     return (
       <PatientPickerSheet
+        nextRoute={patientRoute}
         onSelect={patient => navigation.navigate(patientRoute, { patientId: patient.id })}
         onClose={onClose}
       />
@@ -58,7 +59,7 @@ export function CreateSheet({ onClose }: { onClose(): void }) {
           {CHOICES.map(({ name, icon, route }) => (
             <ActionTile
               key={name}
-              isLarge
+              isLarge={!hasLargeText}
               icon={icon}
               label={t(`home.create.${name}`)}
               onPress={() => handleChoice(route, closeSheet)}

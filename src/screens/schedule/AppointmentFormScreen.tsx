@@ -34,7 +34,7 @@ function AppointmentForm({ original, params }: Omit<AppointmentFormOptions, 'onS
   const sync = useSyncClient();
   const { currencySymbol, formatDayAndTime } = useFormatter();
   const { askConfirmation, showToast } = useFeedback();
-  const { form, slot, type, isFree } = useAppointmentForm({
+  const { form, slot, type, billing } = useAppointmentForm({
     original,
     params,
     onSaved(start) {
@@ -111,7 +111,7 @@ function AppointmentForm({ original, params }: Omit<AppointmentFormOptions, 'onS
         <FormSelect
           name="status"
           label={t('schedule.fields.status')}
-          hint={t(isFree ? 'schedule.form.freeStatusHint' : 'schedule.form.statusHint')}
+          hint={t(`schedule.form.billing.${billing}`)}
           options={STATUSES.map(value => ({ value, label: t(`schedule.status.${value}`) }))}
         />
       </FormSection>

@@ -7,6 +7,7 @@ import {
   type AppointmentType,
   type TimeSlot,
 } from '../../domain/appointments';
+import { listLinkedPayments } from '../../domain/payments';
 import { toInstant, toWallClock, type WallClock } from '../../helpers/calendar';
 import { useForm } from '../../hooks/useForm';
 import { usePatientRecords, useProfile } from '../../hooks/useRecords';
@@ -85,7 +86,11 @@ export function useAppointmentForm({ original, params, onSaved }: AppointmentFor
       ? { start: resolveStart(form.values), durationMin }
       : null;
 
+  const payments = usePatientRecords('payments', patientId) ?? [];
+  const isBilled = original !== null && listLinkedPayments(payments, original.id).length > 0;
   const isFree = readNumber(form.values.price, limits.price, priceOptions) === 0;
+  /** What attendance does about the payment. */
+  const billing = isBilled ? 'billed' : isFree ? 'free' : 'automatic';
 
-  return { form, slot, type, isFree };
+  return { form, slot, type, billing } as const;
 }
