@@ -107,6 +107,15 @@ test('a patient created from the picker is chosen in the form, which keeps its i
   await expect(phone.getField('Price')).toHaveValue('175');
 });
 
+test('the picker says when the name searched for is archived', async ({ phone, account }) => {
+  await account.saveRecord('patients', { ...ANA, archived: true });
+  await phone.launch(account);
+  await phone.tap(phone.t('tabs.create'));
+  await phone.tap('Assessment');
+  await phone.fillFields({ 'Search by name': 'angela' });
+  await phone.expectText('1 match in Archived.');
+});
+
 test('a height out of range is explained and kept', async ({ phone, account }) => {
   await phone.launch(account);
   await phone.openTab('Patients');

@@ -57,8 +57,9 @@ defineScene('patients-picker', async ({ phone, t, demo, capture }) => {
   await phone.tap(t('home.create.assessment'));
   await phone.expectText(t('patients.choose'));
   await capture('list');
-  await phone.fillFields({ [t('common.searchByName')]: 'Helena' });
-  await capture('no-match');
+  await phone.fillFields({ [t('common.searchByName')]: 'Rui' });
+  await phone.expectText(t('common.noResults'));
+  await capture('archived-match');
 });
 
 defineScene('patients-long-name', async ({ phone, t, demo, capture }) => {

@@ -84,7 +84,10 @@ export function classifyWaistRisk(waistCm: number, sex: ReferenceSex): Metabolic
   return waistCm > increasedWaistCm ? 'increased' : 'notIncreased';
 }
 
-export function classifyWaistHipRisk(ratio: number, sex: ReferenceSex): MetabolicRisk {
+export function classifyWaistHipRisk(
+  ratio: number,
+  sex: ReferenceSex,
+): Exclude<MetabolicRisk, 'increased'> {
   return ratio >= RISK_CUTOFFS[sex].waistHipRatio ? 'substantiallyIncreased' : 'notIncreased';
 }
 

@@ -37,7 +37,6 @@ export const assessments = {
   lipschitzClass: '{{bmiClass}} (Lipschitz)',
   risk: {
     notIncreased: 'No increased risk',
-    increased: 'Increased risk',
     substantiallyIncreased: 'Much increased risk',
   },
   waistRisk: {

@@ -30,6 +30,7 @@ export const patients = {
     archived_one: '{{count}} match in Archived',
     archived_other: '{{count}} matches in Archived',
     show: 'Show',
+    restoreHint: 'To choose an archived patient, restore them from the Patients tab.',
   },
   emptyArchive: {
     title: 'No archived patients',

@@ -48,7 +48,7 @@ export const account: typeof en.account = {
   export: {
     patient: 'Exportar prontuário',
     patientCaption: 'Tudo sobre este paciente',
-    practice: 'Exportar todos os dados',
+    practice: 'Exportar tudo',
     practiceCaption: 'Pacientes, alimentos e modelos',
     pdf: 'Documento PDF',
     pdfCaption: 'Para ler, imprimir ou entregar',

@@ -39,7 +39,6 @@ export const assessments: typeof en.assessments = {
   lipschitzClass: '{{bmiClass}} (Lipschitz)',
   risk: {
     notIncreased: 'Sem risco aumentado',
-    increased: 'Risco aumentado',
     substantiallyIncreased: 'Risco muito aumentado',
   },
   waistRisk: {

@@ -7,7 +7,7 @@ export const overview: typeof en.overview = {
     message: 'Basta o peso para ver o IMC e começar a acompanhar a evolução.',
     action: 'Fazer a primeira avaliação',
   },
-  actions: { consult: 'Atender', assess: 'Avaliar', book: 'Agendar', message: 'Mensagem' },
+  actions: { consult: 'Atender', assess: 'Avaliar', book: 'Agendar', message: 'Contatar' },
   messageGreeting: 'Olá, {{name}}!',
   plan: {
     create: 'Criar plano alimentar',

@@ -32,6 +32,7 @@ export const patients: typeof en.patients = {
     archived_one: '{{count}} resultado em Arquivados',
     archived_other: '{{count}} resultados em Arquivados',
     show: 'Mostrar',
+    restoreHint: 'Para escolher um paciente arquivado, reative-o na aba Pacientes.',
   },
   emptyArchive: {
     title: 'Nenhum paciente arquivado',
