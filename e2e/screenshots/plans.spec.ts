@@ -101,8 +101,20 @@ defineScene('plan-first', async ({ phone, t, account, capture }) => {
   await phone.expectText(t('planTools.templates.emptyTitle'));
   await capture('no-templates');
   await phone.tap(t('planTools.backToPlan'));
+  await phone.fillFields({
+    [t('plans.fields.name')]: 'Weight loss',
+    [t('plans.fields.kcalTarget')]: '1800',
+  });
+  await phone.tap(t('plans.meal.add'));
+  await phone.tapRow(t('plans.meal.presets.lunch'));
+  await phone.tapRow(phone.language === 'en' ? 'Rice, brown' : 'Arroz integral');
+  await phone.getButton(t('plans.meal.add')).scrollIntoViewIfNeeded();
+  await capture('first-food');
   await phone.setControl('storage', 'full');
-  await phone.fillFields({ [t('plans.fields.name')]: 'Weight loss' });
+  await phone.tap(t('plans.meal.add'));
+  await phone.tapRow(t('plans.meal.presets.dinner'));
+  await phone.getField(t('foods.search')).waitFor();
+  await phone.tap(t('common.close'));
   await phone.getText(t('plans.draft.failed')).scrollIntoViewIfNeeded();
   await capture('storage-full');
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
 import { createMeasureRow, type FoodFormController } from '../../hooks/useFoodForm';
 import { LIMITS } from '../../types/generated/limits';
@@ -13,6 +13,7 @@ import { IconButton } from '../IconButton';
 export function MeasureFields({ form }: { form: FoodFormController }) {
   const { t } = useTranslation();
   const { measures } = form.values;
+  const labelHeight = spacing.lg * useWindowDimensions().fontScale;
 
   function replaceMeasures(rows: typeof measures) {
     // Touched flags follow row indexes, which no longer name the same rows.
@@ -45,7 +46,7 @@ export function MeasureFields({ form }: { form: FoodFormController }) {
               />
             </Columns>
           </View>
-          <View style={styles.removal}>
+          <View style={[styles.removal, { marginTop: labelHeight }]}>
             <IconButton
               isPlain
               icon="close"
@@ -71,5 +72,5 @@ export function MeasureFields({ form }: { form: FoodFormController }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   fields: { flex: 1 },
-  removal: { marginTop: spacing.lg, marginRight: -spacing.sm },
+  removal: { marginRight: -spacing.sm },
 });

@@ -48,7 +48,8 @@ function MacroTile({ macro, totals, targets }: Props & { macro: Macro }) {
 export function DaySummary({ totals, targets }: Props) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const isStacked = useHasLargeText();
+  // The ring repeats the figures, and with large text it would push them off the screen.
+  const showsRing = !useHasLargeText();
   const fraction = targets.kcal ? totals.kcal / targets.kcal : 0;
 
   function describeBalance(): string {
@@ -64,13 +65,15 @@ export function DaySummary({ totals, targets }: Props) {
 
   return (
     <SummaryCard role="group" aria-label={t('plans.summary.dayTotal')}>
-      <View style={[styles.energy, !isStacked && styles.row]}>
-        <RingGauge
-          fraction={fraction}
-          value={targets.kcal ? `${formatNumber(fraction * 100)}%` : '—'}
-          caption={t('plans.summary.ofTarget')}
-          color={fraction > EXCESS_FRACTION ? colors.figure : colors.brand}
-        />
+      <View style={styles.energy}>
+        {showsRing && (
+          <RingGauge
+            fraction={fraction}
+            value={targets.kcal ? `${formatNumber(fraction * 100)}%` : '—'}
+            caption={t('plans.summary.ofTarget')}
+            color={fraction > EXCESS_FRACTION ? colors.figure : colors.brand}
+          />
+        )}
         <View accessible style={styles.figures}>
           <AppText variant="caption" color="summarySecondaryText">
             {t('plans.summary.dayTotal')}
@@ -101,8 +104,7 @@ export function DaySummary({ totals, targets }: Props) {
 }
 
 const styles = StyleSheet.create({
-  energy: { gap: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  energy: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   figures: { flexShrink: 1 },
   total: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 4 },
 });

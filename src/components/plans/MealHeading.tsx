@@ -35,7 +35,7 @@ export function MealHeading({ meal, caption, secondCaption, trailing }: Props) {
   const isStacked = useHasLargeText();
   return (
     <View style={styles.heading}>
-      <IconDisc icon={getMealIcon(meal.time)} size={caption ? 40 : 34} />
+      {!isStacked && <IconDisc icon={getMealIcon(meal.time)} size={caption ? 40 : 34} />}
       <View style={styles.text}>
         <View style={!isStacked && styles.titleRow}>
           <AppText variant="heading" role="heading" style={!isStacked && styles.text}>

@@ -11,7 +11,7 @@ export const foods = {
   noResultsMessage: 'None of your foods has this name.',
   empty: {
     title: 'No foods yet',
-    message: 'Add your first food, with its values per 100 g.',
+    message: 'Add your first food, with its values per 100\u00a0g.',
     action: 'Add food',
     importAction: 'Import a spreadsheet',
   },
@@ -25,7 +25,7 @@ export const foods = {
   },
   form: {
     food: 'Food',
-    editSubtitle: 'Saved plans keep their values',
+    editSubtitle: 'Plans stay as saved',
     kilojouleTitle: 'This looks like kJ ({{kcal}} kcal).',
     kilojouleAction: 'Tap to convert it.',
     measuresHint: 'Optional. With a measure, a plan can say “2 slices” as well as the grams.',

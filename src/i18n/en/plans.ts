@@ -7,7 +7,7 @@ export const plans = {
   macroLine: 'P\u00a0{{protein}} · C\u00a0{{carb}} · F\u00a0{{fat}}',
   mealCount_one: '{{count}} meal',
   mealCount_other: '{{count}} meals',
-  activeTarget: '{{kcal}} kcal active energy',
+  activeTarget: '{{kcal}}\u00a0kcal active energy',
   macros: { protein: 'Protein', carb: 'Carbs', fat: 'Fat' },
   fields: {
     name: 'Plan name',
@@ -129,7 +129,7 @@ export const plans = {
     replaced: 'Version {{version}} is the active plan.',
     noMeals: 'This version has targets but no meals.',
     since: 'From {{date}}',
-    perKg: '{{amounts}}\u00a0g/kg',
-    weight: 'For {{weight}}\u00a0kg, the weight when this version was made',
+    perKg: 'Targets in g per kg',
+    weight: 'At the weight of that time, {{weight}}\u00a0kg',
   },
 };

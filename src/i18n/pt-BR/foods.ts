@@ -4,7 +4,7 @@ export const foods: typeof en.foods = {
   title: 'Alimentos',
   new: 'Novo alimento',
   edit: 'Editar alimento',
-  import: 'Importar alimentos',
+  import: 'Importar tabela',
   search: 'Buscar alimentos',
   per100: 'por 100 g',
   valuesPer100: 'Valores por 100 g',
@@ -13,7 +13,7 @@ export const foods: typeof en.foods = {
   noResultsMessage: 'Nenhum dos seus alimentos tem este nome.',
   empty: {
     title: 'Nenhum alimento ainda',
-    message: 'Adicione o primeiro alimento, com os valores por 100 g.',
+    message: 'Adicione o primeiro alimento, com os valores por 100\u00a0g.',
     action: 'Adicionar alimento',
     importAction: 'Importar uma planilha',
   },

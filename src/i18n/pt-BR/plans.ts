@@ -2,14 +2,14 @@ import type * as en from '../en/plans';
 
 export const plans: typeof en.plans = {
   plan: 'Plano alimentar',
-  new: 'Novo plano alimentar',
+  new: 'Novo plano',
   version: 'Versão {{version}}',
   kcal: '{{kcal}}\u00a0kcal',
   grams: '{{grams}} g',
   macroLine: 'P\u00a0{{protein}} · C\u00a0{{carb}} · G\u00a0{{fat}}',
   mealCount_one: '{{count}} refeição',
   mealCount_other: '{{count}} refeições',
-  activeTarget: '{{kcal}} kcal de gasto ativo',
+  activeTarget: '{{kcal}}\u00a0kcal de gasto ativo',
   macros: { protein: 'Proteína', carb: 'Carboidr.', fat: 'Gordura' },
   fields: {
     name: 'Nome do plano',
@@ -93,7 +93,7 @@ export const plans: typeof en.plans = {
   },
   item: {
     add: 'Adicionar alimento',
-    addTo: '{{name}}: adicionar alimento',
+    addTo: 'Adicionar alimento: {{name}}',
     gramsOf: 'Gramas de {{name}}',
     name: 'Nome para o paciente',
     amount: 'Quantidade',
@@ -131,7 +131,7 @@ export const plans: typeof en.plans = {
     replaced: 'A versão {{version}} é o plano ativo.',
     noMeals: 'Esta versão tem metas, mas nenhuma refeição.',
     since: 'Início em {{date}}',
-    perKg: '{{amounts}}\u00a0g/kg',
-    weight: 'Para {{weight}}\u00a0kg, o peso de quando esta versão foi feita',
+    perKg: 'Metas em g por kg',
+    weight: 'Com o peso da época, {{weight}}\u00a0kg',
   },
 };

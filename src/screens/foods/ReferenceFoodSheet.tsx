@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
@@ -50,25 +51,27 @@ export function ReferenceFoodSheet({ food, onClose }: { food: ReferenceFood; onC
       {closeSheet => (
         <>
           <SummaryCard>
-            <AppText variant="bodyStrong" color="summaryText">
-              {food.name}
-            </AppText>
-            {food.sourceName !== food.name && (
-              <AppText variant="caption" color="summarySecondaryText">
-                {t('foods.reference.sourceName', { name: food.sourceName })}
+            <View>
+              <AppText variant="bodyStrong" color="summaryText">
+                {food.name}
               </AppText>
-            )}
+              {food.sourceName !== food.name && (
+                <AppText variant="caption" color="summarySecondaryText">
+                  {t('foods.reference.sourceName', { name: food.sourceName })}
+                </AppText>
+              )}
+            </View>
             <AppText variant="caption" color="summarySecondaryText">
               <AppText variant="figure" color="figure">
                 {formatNumber(food.kcal100)}
               </AppText>{' '}
               {t('units.kcal')} {t('foods.per100')}
             </AppText>
-            <Columns minimumWidth={96} gap={spacing.xs}>
+            <Columns minimumWidth={76} gap={spacing.xs}>
               {MACROS.map(macro => (
                 <SummaryTile
                   key={macro}
-                  label={t(`foods.fields.${macro}100`)}
+                  label={t(`plans.macros.${macro}`)}
                   value={formatMacroGrams(food[`${macro}100`])}
                 />
               ))}

@@ -18,14 +18,13 @@ function PerKgTargets({ plan, weightKg }: Pick<Props, 'plan' | 'weightKg'>) {
     return amount !== null && `${t(`plans.macros.${macro}`)}\u00a0${formatDecimal(amount, 2)}`;
   });
   return (
-    <ListRow
-      title={t('plans.versions.perKg', { amounts: joinCaption(...amounts) })}
-      caption={
-        weightKg === undefined
+    <ListRow title={t('plans.versions.perKg')} caption={joinCaption(...amounts)}>
+      <AppText variant="caption" color="secondaryText">
+        {weightKg === undefined
           ? t('plans.details.needsWeight')
-          : t('plans.versions.weight', { weight: formatDecimal(weightKg) })
-      }
-    />
+          : t('plans.versions.weight', { weight: formatDecimal(weightKg) })}
+      </AppText>
+    </ListRow>
   );
 }
 

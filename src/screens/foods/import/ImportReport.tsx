@@ -20,8 +20,8 @@ export function ImportCounts({ result, isDone }: { result: FoodImportResult; isD
     <SummaryCard>
       <AppText color="summaryText" aria-live="polite">
         <AppText variant="figure" color="figure">
-          {formatNumber(newCount)}
-        </AppText>{' '}
+          {formatNumber(newCount)}{' '}
+        </AppText>
         {t(`foodImport.counts.${isDone ? 'imported' : 'new'}`, { count: newCount })}
       </AppText>
       <Columns gap={spacing.xs}>

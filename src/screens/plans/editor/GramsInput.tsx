@@ -51,14 +51,6 @@ export function GramsInput({ foodName, error, ...inputProps }: Props) {
   );
 }
 
-export function AmountError({ error }: { error: string | undefined }) {
-  return error ? (
-    <AppText variant="small" color="danger" align="right" aria-live="polite">
-      {error}
-    </AppText>
-  ) : null;
-}
-
 const styles = StyleSheet.create({
   box: { paddingHorizontal: spacing.sm, gap: 4 },
   input: {

@@ -1,18 +1,19 @@
 import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { AllergyFlag } from '../../../components/foods/AllergyFlag';
 import { Icon } from '../../../components/Icon';
 import { usePlanFormatter } from '../../../components/plans/planFormatter';
 import { Touchable } from '../../../components/Touchable';
-import { colors, spacing, TOUCH_TARGET } from '../../../constants/theme';
+import { colors, TOUCH_TARGET } from '../../../constants/theme';
 import { findAllergyMatches } from '../../../domain/foods/allergies';
 import { calculateTotals } from '../../../domain/nutrients';
 import { changeItemGrams } from '../../../domain/plans/substitutions';
 import { joinCaption } from '../../../helpers/text';
 import type { MealItem } from '../../../types/records';
-import { AmountError, GramsInput } from './GramsInput';
+import { AmountRow } from './AmountRow';
+import { GramsInput } from './GramsInput';
 import type { MealEditor } from './mealEditor';
 import { useAmountInput } from './useAmountInput';
 
@@ -69,40 +70,37 @@ export const ItemRow = memo(function ItemRow(props: Props) {
     substitutionCount > 0 && t('plans.substitutions.count', { count: substitutionCount }),
     item.isLocked && t('plans.item.locked'),
   );
+  const controls = (
+    <>
+      {item.isLocked && <Icon name="lock" size={16} color={colors.secondaryText} />}
+      <GramsInput
+        {...inputProps}
+        ref={input}
+        foodName={item.foodName}
+        error={error}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => editor.focusNextAmount(item.id)}
+      />
+    </>
+  );
   return (
-    <View style={styles.item}>
-      <View style={styles.row}>
-        <Touchable
-          style={styles.text}
-          onPress={() => editor.openSheet({ kind: 'item', mealId, itemId: item.id })}
-        >
-          <AppText>{item.foodName}</AppText>
-          <AppText variant="small" color="secondaryText">
-            {caption}
-          </AppText>
-          <AllergyFlag foodName={item.foodName} allergies={allergies} />
-          {item.substitutions.map(({ foodName }, index) => (
-            <FlaggedSubstitution key={index} foodName={foodName} allergies={allergies} />
-          ))}
-        </Touchable>
-        {item.isLocked && <Icon name="lock" size={16} color={colors.secondaryText} />}
-        <GramsInput
-          {...inputProps}
-          ref={input}
-          foodName={item.foodName}
-          error={error}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => editor.focusNextAmount(item.id)}
-        />
-      </View>
-      <AmountError error={error} />
-    </View>
+    <AmountRow controls={controls} error={error}>
+      <Touchable
+        style={styles.text}
+        onPress={() => editor.openSheet({ kind: 'item', mealId, itemId: item.id })}
+      >
+        <AppText>{item.foodName}</AppText>
+        <AppText variant="small" color="secondaryText">
+          {caption}
+        </AppText>
+        <AllergyFlag foodName={item.foodName} allergies={allergies} />
+        {item.substitutions.map(({ foodName }, index) => (
+          <FlaggedSubstitution key={index} foodName={foodName} allergies={allergies} />
+        ))}
+      </Touchable>
+    </AmountRow>
   );
 });
 
-const styles = StyleSheet.create({
-  item: { paddingVertical: 8, gap: 4, borderBottomWidth: 1, borderBottomColor: colors.divider },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  text: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
-});
+const styles = StyleSheet.create({ text: { minHeight: TOUCH_TARGET, justifyContent: 'center' } });

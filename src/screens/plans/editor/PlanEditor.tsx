@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Form } from '../../../components/form/Form';
 import { FormSection } from '../../../components/form/FormSection';
@@ -55,6 +56,7 @@ export function PlanEditor(options: PlanEditorOptions) {
     }
   }
 
+  const fitButton = { icon: 'target', label: t('planTools.fit.title'), onPress: openFit } as const;
   const header = (
     <ScreenHeader
       title={form.values.name.trim() || t(activePlan ? 'plans.plan' : 'plans.new')}
@@ -88,7 +90,7 @@ export function PlanEditor(options: PlanEditorOptions) {
         <RunningTotalsLine editor={editor} targets={targets} />
       )}
       <ButtonRow
-        secondary={{ icon: 'target', label: t('planTools.fit.title'), onPress: openFit }}
+        secondary={hasLargeText ? undefined : fitButton}
         primary={{
           label: activePlan
             ? t('plans.editor.saveAs', { version: getNextVersion(activePlan) })
@@ -115,7 +117,7 @@ export function PlanEditor(options: PlanEditorOptions) {
             </Notice>
           )}
           {isOutdated && activePlan && (
-            <Notice tone="warning" icon="source-branch">
+            <Notice tone="warning" icon="alert-outline">
               {t('plans.draft.outdated', { version: activePlan.version })}
             </Notice>
           )}
@@ -124,6 +126,8 @@ export function PlanEditor(options: PlanEditorOptions) {
           ) : (
             <StartOptions editor={editor} patientId={patient.id} />
           )}
+          {/* A footer of two large buttons would leave no room above the keyboard. */}
+          {hasLargeText && hasMeals && <Button variant="outline" {...fitButton} />}
           <DetailsSection
             controller={controller}
             isExpanded={showsDetails}
@@ -140,7 +144,7 @@ export function PlanEditor(options: PlanEditorOptions) {
           </FormSection>
         </KeyboardContent>
       </Screen>
-      <EditorSheets controller={controller} onDetailsFilled={() => setShowsDetails(false)} />
+      <EditorSheets controller={controller} onCollapseDetails={() => setShowsDetails(false)} />
       <LeaveGuard controller={controller} />
     </Form>
   );

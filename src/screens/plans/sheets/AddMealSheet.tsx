@@ -15,12 +15,13 @@ const PRESETS = [
 ] as const;
 const DEFAULT_TIME = '12:00';
 
-export function AddMealSheet({ editor }: { editor: MealEditor }) {
+export function AddMealSheet({ editor, onAdd }: { editor: MealEditor; onAdd(): void }) {
   const { t } = useTranslation();
 
   /** The new meal can be off screen, so the sheet for its next step opens at once. */
   function addMeal(meal: Meal, nextSheet: MealSheetRequest['kind']) {
     editor.updateMeals(meals => positionMealByTime(meals, meal));
+    onAdd();
     editor.openSheet({ kind: nextSheet, mealId: meal.id });
   }
 

@@ -72,12 +72,11 @@ function MealSheets({ controller: { editor, patient }, request }: MealSheetsProp
 
 interface Props {
   controller: PlanEditorController;
-  /** Called when a template has completed the plan's details. */
-  onDetailsFilled(): void;
+  onCollapseDetails(): void;
 }
 
 /** The editor's one open sheet, if any. */
-export function EditorSheets({ controller, onDetailsFilled }: Props) {
+export function EditorSheets({ controller, onCollapseDetails }: Props) {
   const request = useStore(controller.editor.state, state => state.sheet);
   if (!request) {
     return null;
@@ -85,6 +84,6 @@ export function EditorSheets({ controller, onDetailsFilled }: Props) {
   return 'mealId' in request ? (
     <MealSheets controller={controller} request={request} />
   ) : (
-    <PlanSheets controller={controller} kind={request.kind} onDetailsFilled={onDetailsFilled} />
+    <PlanSheets controller={controller} kind={request.kind} onCollapseDetails={onCollapseDetails} />
   );
 }

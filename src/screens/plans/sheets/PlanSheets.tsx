@@ -10,7 +10,12 @@ import { getPrimaryCollection } from '../../../sync/collections';
 import type { Meal, Patient, PlanTemplate } from '../../../types/records';
 import { EnergyNeedsSheet } from '../../assessments/EnergyNeedsSheet';
 import type { PlanSheetRequest } from '../editor/mealEditor';
-import { createPlanDetails, fillEmptyDetails, toPlanFields } from '../editor/planDetails';
+import {
+  createPlanDetails,
+  fillEmptyDetails,
+  toPlanFields,
+  type PlanDetails,
+} from '../editor/planDetails';
 import type { PlanEditorController } from '../editor/usePlanEditor';
 import { AddMealSheet } from './AddMealSheet';
 import { CopyPlanSheet } from './CopyPlanSheet';
@@ -21,17 +26,24 @@ import { TemplateSheet } from './TemplateSheet';
 interface Props {
   controller: PlanEditorController;
   kind: PlanSheetRequest['kind'];
-  onDetailsFilled(): void;
+  onCollapseDetails(): void;
 }
 
 /** The sheets that concern the whole plan. */
-export function PlanSheets({ controller, kind, onDetailsFilled }: Props) {
+export function PlanSheets({ controller, kind, onCollapseDetails }: Props) {
   const { editor, form, schema, patient, targets } = controller;
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { askConfirmation, showToast } = useFeedback();
   const sync = useSyncClient();
   const closeSheet = () => editor.closeSheet();
+
+  /** Brings the meals into view once the details above them need no more input. */
+  function collapseCompleteDetails(details: PlanDetails) {
+    if (schema.isValidSync(details)) {
+      onCollapseDetails();
+    }
+  }
 
   /** Resolves to whether the meals were replaced. */
   async function replaceMeals(meals: Meal[]): Promise<boolean> {
@@ -52,9 +64,7 @@ export function PlanSheets({ controller, kind, onDetailsFilled }: Props) {
     if (await replaceMeals(template.meals.map(copyMeal))) {
       const details = fillEmptyDetails(form.values, createPlanDetails(template, formatter));
       await form.formik.setValues(details);
-      if (schema.isValidSync(details)) {
-        onDetailsFilled();
-      }
+      collapseCompleteDetails(details);
     }
   }
 
@@ -105,7 +115,7 @@ export function PlanSheets({ controller, kind, onDetailsFilled }: Props) {
         />
       );
     case 'addMeal':
-      return <AddMealSheet editor={editor} />;
+      return <AddMealSheet editor={editor} onAdd={() => collapseCompleteDetails(form.values)} />;
     case 'templates':
       return <TemplateSheet onSelect={applyTemplate} onClose={closeSheet} />;
     case 'copyPlan':

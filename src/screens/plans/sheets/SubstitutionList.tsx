@@ -12,7 +12,8 @@ import { suggestGrams } from '../../../domain/plans/substitutions';
 import { joinCaption } from '../../../helpers/text';
 import { LIMITS } from '../../../types/generated/limits';
 import type { FoodPortion, MealItem } from '../../../types/records';
-import { AmountError, GramsInput } from '../editor/GramsInput';
+import { AmountRow } from '../editor/AmountRow';
+import { GramsInput } from '../editor/GramsInput';
 import { useAmountInput } from '../editor/useAmountInput';
 
 interface RowProps {
@@ -38,29 +39,28 @@ function SubstitutionRow({ item, substitute, allergies, onChange, onRemove }: Ro
     suggestedGrams !== substitute.grams &&
       t('plans.substitutions.equalEnergy', { grams: suggestedGrams }),
   );
-  return (
-    <View style={styles.substitution}>
-      <View style={styles.row}>
-        <View style={styles.text}>
-          <AppText>{substitute.foodName}</AppText>
-          <AppText variant="small" color="secondaryText">
-            {caption}
-          </AppText>
-          <AllergyFlag foodName={substitute.foodName} allergies={allergies} />
-        </View>
-        <View style={styles.controls}>
-          <GramsInput {...inputProps} foodName={substitute.foodName} error={error} />
-          <IconButton
-            isPlain
-            icon="close"
-            color={colors.secondaryText}
-            label={t('plans.substitutions.remove', { name: substitute.foodName })}
-            onPress={onRemove}
-          />
-        </View>
+  const controls = (
+    <>
+      <GramsInput {...inputProps} foodName={substitute.foodName} error={error} />
+      <View style={styles.removal}>
+        <IconButton
+          isPlain
+          icon="close"
+          color={colors.secondaryText}
+          label={t('plans.substitutions.remove', { name: substitute.foodName })}
+          onPress={onRemove}
+        />
       </View>
-      <AmountError error={error} />
-    </View>
+    </>
+  );
+  return (
+    <AmountRow controls={controls} error={error}>
+      <AppText>{substitute.foodName}</AppText>
+      <AppText variant="small" color="secondaryText">
+        {caption}
+      </AppText>
+      <AllergyFlag foodName={substitute.foodName} allergies={allergies} />
+    </AmountRow>
   );
 }
 
@@ -110,13 +110,5 @@ export function SubstitutionList({ item, allergies, onChange, onAdd }: Props) {
 const styles = StyleSheet.create({
   card: { paddingBottom: 4, gap: 0 },
   hint: { marginBottom: 4 },
-  substitution: {
-    paddingVertical: 8,
-    gap: 4,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-  },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  text: { flex: 1 },
-  controls: { marginRight: -spacing.card, flexDirection: 'row', alignItems: 'center' },
+  removal: { marginLeft: -spacing.xs, marginRight: -spacing.card },
 });
