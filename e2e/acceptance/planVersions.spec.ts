@@ -119,3 +119,15 @@ test('a saved plan flags a food that matches an allergy', async ({ phone, accoun
   await openPlan(phone);
   await phone.expectText('Check restriction: milk');
 });
+
+test('leaving the editor withdraws the offer to undo', async ({ phone, account }) => {
+  await savePlan(account);
+  await openEditor(phone, account);
+  await phone.tapRow('Rice');
+  await phone.tap('Remove');
+  await phone.expectText('Rice removed');
+  await phone.tap('Back');
+  await phone.tapRow('Keep as draft');
+  await phone.expectText('Share PDF');
+  expect(await phone.getButton('Undo').count()).toBe(0);
+});

@@ -9,18 +9,24 @@ import type { PlanEditorController } from './usePlanEditor';
 export function LeaveGuard({ controller }: { controller: PlanEditorController }) {
   const { form, draft, hasEdits } = controller;
   const { t } = useTranslation();
-  const { showToast } = useFeedback();
+  const { showToast, dismissToast } = useFeedback();
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
 
+  /** A toast's Undo would act on the closed editor. */
+  function leaveEditor(action: NavigationAction) {
+    dismissToast();
+    navigation.dispatch(action);
+  }
+
   async function discardAndLeave(action: NavigationAction) {
     await draft.discardDraft();
-    navigation.dispatch(action);
+    leaveEditor(action);
   }
 
   async function keepAndLeave(action: NavigationAction) {
     if (await draft.flushDraft()) {
-      navigation.dispatch(action);
+      leaveEditor(action);
     } else {
       showToast(t('errors.device'), { tone: 'danger' });
     }

@@ -62,8 +62,9 @@ export function PlanEditor(options: PlanEditorOptions) {
       title={form.values.name.trim() || t(activePlan ? 'plans.plan' : 'plans.new')}
       subtitle={joinCaption(
         patient.name,
-        activePlan && !isOutdated && t('plans.editor.editing', { version: activePlan.version }),
-        draft.status === 'saved' && t('plans.editor.draftSaved'),
+        draft.status === 'saved'
+          ? t('plans.editor.draftSaved')
+          : activePlan && !isOutdated && t('plans.editor.editing', { version: activePlan.version }),
       )}
       actions={
         <IconButton

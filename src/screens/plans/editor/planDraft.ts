@@ -4,7 +4,6 @@ import { useAdapters } from '../../../context/AdaptersContext';
 import { useWorkspace } from '../../../context/SessionContext';
 import { Mutex } from '../../../helpers/mutex';
 import { readDraft, removeDraft, writeDraft } from '../../../storage/drafts';
-import { UnreadableValueError } from '../../../storage/encryptedStore';
 import type { CalendarDate } from '../../../types/records';
 import type { MealEditor, MealsDraft } from './mealEditor';
 import type { PlanDetails } from './planDetails';
@@ -28,7 +27,7 @@ export function useStoredDraft(patientId: string): PlanDraft | null | undefined 
   useEffect(() => {
     readDraft<PlanDraft>(store, patientId, DRAFT_NAME).then(
       draft => setResult({ draft: draft ?? null }),
-      error => setResult(error instanceof UnreadableValueError ? { draft: null } : { error }),
+      error => setResult({ error }),
     );
   }, [store, patientId]);
 
