@@ -35,6 +35,9 @@ defineScene('home-download', async ({ phone, t, demo, capture }) => {
   await phone.restart();
   await phone.expectText(t('home.notDownloaded.title'));
   await capture('error');
+  await phone.openTab(t('tabs.finance'));
+  await phone.expectText(t('sync.incomplete'));
+  await capture('finance-incomplete');
 });
 
 defineScene('home-new', async ({ phone, t, account, capture }) => {

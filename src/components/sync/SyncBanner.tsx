@@ -12,6 +12,7 @@ function PracticeSyncNotices({ sync, isOnline }: { sync: SyncClient; isOnline: b
   const navigation = useNavigation();
   const isOnChangesScreen = useRoute().name === 'UnsentChanges';
   const problem = useStore(sync.loop.status, status => status.problem);
+  const hasSynced = useStore(sync.state.snapshots, snapshot => snapshot.hasSynced);
   const failedCount = useStore(
     sync.state.snapshots,
     ({ queue }) => queue.filter(({ failure }) => failure).length,
@@ -25,6 +26,9 @@ function PracticeSyncNotices({ sync, isOnline }: { sync: SyncClient; isOnline: b
           title={t(`sync.problem.${problem}`)}
           onPress={() => sync.loop.scheduleSync()}
         />
+      )}
+      {!hasSynced && (!isOnline || problem) && (
+        <Notice tone="info" icon="cloud-download-outline" title={t('sync.incomplete')} />
       )}
       {failedCount > 0 && !isOnChangesScreen && (
         <Notice

@@ -52,6 +52,7 @@ export const sync = {
     other: { title: 'Not accepted.', message: 'Edit it or try again.' },
   },
   offline: 'Offline — changes will sync',
+  incomplete: 'Some records are not on this phone yet',
   problem: {
     server: 'Server not responding — changes will sync',
     storage: 'Sync paused — free up space on this phone',

@@ -57,6 +57,7 @@ export const sync: typeof en.sync = {
     other: { title: 'Não aceito.', message: 'Edite ou tente de novo.' },
   },
   offline: 'Offline — alterações serão enviadas',
+  incomplete: 'Ainda faltam registros neste celular',
   problem: {
     server: 'Servidor sem resposta — as alterações serão enviadas',
     storage: 'Sincronização pausada — libere espaço no celular',
