@@ -84,7 +84,7 @@ export function RegionFields() {
         describe={timeZone =>
           buildChoice(
             timeZone,
-            getCityName(timeZone),
+            getCityName(timeZone, language),
             regionNames[timeZone.split('/')[0] ?? ''] ?? '',
           )
         }

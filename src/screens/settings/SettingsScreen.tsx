@@ -20,7 +20,7 @@ import { SignOutButton } from '../account/SignOutButton';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatter();
+  const { formatMoney, language } = useFormatter();
   const { user } = useWorkspace();
   const profile = useProfile();
   const unsentCount = useQueue().length;
@@ -66,7 +66,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           )}
           <ListRow
             title={t('settings.region')}
-            caption={joinCaption(profile.currency, getCityName(profile.timeZone))}
+            caption={joinCaption(profile.currency, getCityName(profile.timeZone, language))}
             leading={<IconDisc icon="earth" />}
             hasChevron
             onPress={openSection('region')}

@@ -50,7 +50,7 @@ export function useFieldTexts(resource: WritableResource) {
       return t('sync.value.linked');
     }
     if (name === 'timeZone') {
-      return getCityName(text);
+      return getCityName(text, formatter.language);
     }
     return (ENUM_FIELDS.includes(name) && findText(name, text)) || text;
   }
