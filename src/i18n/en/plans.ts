@@ -16,7 +16,6 @@ export const plans = {
     activeKcalTarget: 'Active energy',
     macroTargets: 'Macro targets',
     instructions: 'Instructions',
-    meals: 'Meals',
   },
   amount: {
     approximate: 'about {{measure}}',

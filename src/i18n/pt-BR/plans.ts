@@ -18,7 +18,6 @@ export const plans: typeof en.plans = {
     activeKcalTarget: 'Gasto ativo',
     macroTargets: 'Metas de macros',
     instructions: 'Orientações',
-    meals: 'Refeições',
   },
   amount: {
     approximate: 'cerca de {{measure}}',
