@@ -1,13 +1,9 @@
 """SQLite connections and transactions."""
 
-import asyncio
-import contextvars
 import sqlite3
 import threading
 from collections.abc import Callable, Iterator
-from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
-from typing import TypeVar
 
 from sqlalchemy import Engine, create_engine, event
 from sqlalchemy.orm import Session
@@ -16,10 +12,9 @@ from alecrim.auth.models import User
 from alecrim.compaction import Compactor
 from alecrim.records.models import RecordModel
 from alecrim.settings import Settings
+from alecrim.write_queue import WriteQueue
 
 BUSY_TIMEOUT_MILLISECONDS = 8000
-
-ResultT = TypeVar("ResultT")
 
 
 def configure_connection(connection: sqlite3.Connection, _connection_record: object) -> None:
@@ -61,7 +56,7 @@ def record_deletion(session: WriteSession, row: object) -> None:
 
 
 class Database:
-    """Opens transactions. A route holds one in a `with` block, so it commits before the response.
+    """Opens transactions. A route commits before it responds, in a `with` block or write_queue.
 
     A FastAPI dependency cannot own the transaction: it would hold the write lock while it waits
     for a pool thread, and every pool thread could be waiting for that lock.
@@ -75,11 +70,11 @@ class Database:
         self._publish_change = publish_change
         # Threads queue on this lock instead of polling in SQLite's busy handler.
         self._write_lock = threading.Lock()
-        self._writer_thread = ThreadPoolExecutor(max_workers=1, thread_name_prefix="writer")
+        self.write_queue = WriteQueue(self.begin_write)
         self.compactor = Compactor(self._write_engine.url.database or "", self._write_lock)
 
     def close(self) -> None:
-        self._writer_thread.shutdown()
+        self.write_queue.close()
         self.read_engine.dispose()
         self._write_engine.dispose()
 
@@ -102,16 +97,3 @@ class Database:
             self._publish_change(user_id)
         if session.has_deleted_user_data:
             self.compactor.erase_deleted_text()
-
-    async def run_write(self, write: Callable[[Session], ResultT]) -> ResultT:
-        """Run write inside begin_write, on one thread that takes queued writes back to back.
-
-        For the frequent routes: a write that waits here holds no pool thread from the readers.
-        """
-
-        def run_transaction() -> ResultT:
-            with self.begin_write() as session:
-                return write(session)
-
-        context = contextvars.copy_context()
-        return await asyncio.wrap_future(self._writer_thread.submit(context.run, run_transaction))

@@ -5,7 +5,7 @@ import time_machine
 from pydantic import ValidationError
 
 from alecrim.settings import Settings
-from tests.builders import PASSWORD, build_sign_up
+from tests.builders import PASSWORD, build_patient, build_sign_up, create_patient
 
 
 def sign_in(client, email, password=PASSWORD):
@@ -89,6 +89,16 @@ def test_unused_refresh_token_expires(anonymous, nutritionist):
 def test_refresh_token_is_not_an_access_token(anonymous, nutritionist):
     headers = {"Authorization": f"Bearer {nutritionist.account['refreshToken']}"}
     assert anonymous.get("/patients", headers=headers).status_code == 401
+
+
+@pytest.mark.parametrize("method", ["PUT", "DELETE"])
+def test_a_signed_out_token_cannot_write(anonymous, nutritionist, method):
+    path = f"/patients/{create_patient(nutritionist)['id']}"
+    anonymous.post("/auth/logout", json={"refreshToken": nutritionist.account["refreshToken"]})
+
+    response = nutritionist.request(method, path, json=build_patient(name="Changed"))
+
+    assert response.status_code == 401
 
 
 def test_sign_out_revokes_both_tokens(anonymous, nutritionist):

@@ -7,7 +7,7 @@ from pydantic import create_model
 from pydantic.alias_generators import to_snake
 from sqlalchemy.orm import Session
 
-from alecrim.auth.dependencies import Nutritionist
+from alecrim.auth.dependencies import Nutritionist, NutritionistWriter
 from alecrim.records import service
 from alecrim.records.resource import Resource
 from alecrim.records.schemas import Page
@@ -64,40 +64,36 @@ def create_record_router(resource: Resource[Any]) -> APIRouter:
     async def put_record(
         id: RecordId,
         body: body_schema,
-        user: Nutritionist,
-        services: AppServices,
+        writer: NutritionistWriter,
         idempotency_key: IdempotencyKey = None,
     ) -> Response:
         """A repeated Idempotency-Key changes nothing; it answers 204 if the record is gone."""
 
-        def save_once(session: Session) -> Response:
-            if claim_idempotency_key(session, user.user_id, idempotency_key):
+        def save_once(session: Session, owner_id: str) -> Response:
+            if claim_idempotency_key(session, owner_id, idempotency_key):
                 base_values = body.base_values  # type: ignore[attr-defined]
                 service.set_saved_at(session, body.saved_at)  # type: ignore[attr-defined]
                 values = cast(ApiModel, body)
-                record = service.put_record(
-                    session, resource, user.user_id, id, values, base_values
-                )
+                record = service.put_record(session, resource, owner_id, id, values, base_values)
             else:
                 record = session.get(resource.model, id)
-                if record is None or record.owner_id != user.user_id:
+                if record is None or record.owner_id != owner_id:
                     return Response(status_code=204)
             return create_json_response(record_schema.model_validate(record))
 
-        return await services.database.run_write(save_once)
+        return await writer.run_write(save_once)
 
     async def delete_record(
         id: RecordId,
-        user: Nutritionist,
-        services: AppServices,
+        writer: NutritionistWriter,
         idempotency_key: IdempotencyKey = None,
     ) -> None:
-        def delete_once(session: Session) -> None:
-            if claim_idempotency_key(session, user.user_id, idempotency_key):
-                record = service.get_owned_record(session, resource.model, user.user_id, id)
+        def delete_once(session: Session, owner_id: str) -> None:
+            if claim_idempotency_key(session, owner_id, idempotency_key):
+                record = service.get_owned_record(session, resource.model, owner_id, id)
                 service.delete_record(session, resource, record)
 
-        await services.database.run_write(delete_once)
+        await writer.run_write(delete_once)
 
     if resource.is_deletable:
         router.delete("/{id}", status_code=204)(delete_record)
