@@ -1,5 +1,7 @@
 """API entry point: `uvicorn --factory alecrim.main:create_app`."""
 
+import gc
+
 from fastapi import FastAPI
 
 from alecrim import health
@@ -64,4 +66,6 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         configure_logging()
         # The previous process may have stopped with a compaction pending.
         app.state.services.database.compactor.schedule_compaction()
+        # A feed page triggers full collections, which need not scan the modules and schemas.
+        gc.freeze()
     return app

@@ -74,6 +74,8 @@ function planPartitionEdits(changes: RecordChange[], primaries: Partitions) {
 export class Replica {
   private readonly mutex = new Mutex();
   private readonly loadedPartitions: Partitions = new Map();
+  /** During a download, what the last page wrote; the next page rewrites many of these. */
+  private lastWrittenPartitions: Partitions = new Map();
   private readonly prefix: string;
   position = INITIAL_POSITION;
 
@@ -105,15 +107,15 @@ export class Replica {
 
   /** Reads partitions without keeping them in memory. */
   async readPartitions(names: string[]): Promise<Partitions> {
-    const unloadedNames = [...new Set(names)].filter(name => !this.loadedPartitions.has(name));
+    const { loadedPartitions, lastWrittenPartitions } = this;
+    const findInMemory = (name: string) =>
+      loadedPartitions.get(name) ?? lastWrittenPartitions.get(name);
+    const unloadedNames = [...new Set(names)].filter(name => !findInMemory(name));
     const stored = await this.store.readValues<Entry[]>(
       unloadedNames.map(name => this.prefix + name),
     );
     return new Map(
-      names.map(name => [
-        name,
-        this.loadedPartitions.get(name) ?? stored.get(this.prefix + name) ?? [],
-      ]),
+      names.map(name => [name, findInMemory(name) ?? stored.get(this.prefix + name) ?? []]),
     );
   }
 
@@ -145,6 +147,7 @@ export class Replica {
       });
 
       this.position = position;
+      this.lastWrittenPartitions = page.hasMore ? partitions : new Map();
       for (const [name, entries] of partitions) {
         if (this.loadedPartitions.has(name)) {
           this.loadedPartitions.set(name, entries);

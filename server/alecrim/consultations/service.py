@@ -36,5 +36,5 @@ CONSULTATIONS = Resource(
     record_schema=Consultation,
     apply_rules=apply_consultation_rules,
     before_delete=delete_consultation_audio,
-    feed_weight=75,
+    feed_weight=150,
 )

@@ -10,7 +10,9 @@ from alecrim.resources import RESOURCES_BY_NAME
 from alecrim.sync.models import Change, DatabaseState
 from alecrim.sync.schemas import ChangedRecords, ChangePage, Tombstone
 
-MAXIMUM_PAGE_WEIGHT = 3000
+# About 1 MB of JSON, a sixth of that compressed. The phone rewrites each partition that a page
+# touches, so fewer pages are faster, but each must arrive within the app's 10 s timeout.
+MAXIMUM_PAGE_WEIGHT = 6000
 
 
 def get_database_state(session: Session) -> DatabaseState:
