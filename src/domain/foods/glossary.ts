@@ -65,3 +65,12 @@ export function listPortugueseCompletions(prefix: string): string[] {
     ? [prefix]
     : PORTUGUESE_STEMS.filter(portuguese => portuguese.startsWith(prefix));
 }
+
+/** The glossary word of which `word` is an irregular plural, if any: `pao` for `paes`. */
+export function listIrregularSingulars(word: string): string[] {
+  const singular = word
+    .replace(/[ao]es$/, 'ao')
+    .replace(/ais$/, 'al')
+    .replace(/ns$/, 'm');
+  return singular !== word && GLOSSARY.has(singular) ? [singular] : [];
+}

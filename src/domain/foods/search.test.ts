@@ -13,6 +13,11 @@ test.each([
   ['strawberry', 'Strawberries, raw'],
   ['eggs', 'Egg, boiled'],
   ['peito de frango', 'Chicken breast'],
+  ['pães', 'Pão francês'],
+  ['pães', 'Pães sortidos'],
+  ['limões', 'Lemons, raw'],
+  ['amendoins', 'Amendoim torrado'],
+  ['tomatoes', 'Tomato, raw'],
   ['(raw', 'Strawberries, raw'],
 ])('%s finds %s', (query, name) => {
   expect(searchNames(['Water', name], query)).toEqual([name]);

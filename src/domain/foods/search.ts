@@ -1,6 +1,6 @@
 /** Ranked search by word prefix. Keys and index are prepared ahead, never while typing. */
 import type { LibraryFood } from './food';
-import { listPortugueseCompletions, translateToEnglish } from './glossary';
+import { listIrregularSingulars, listPortugueseCompletions, translateToEnglish } from './glossary';
 import { stemWord, tokenizeText, toStemmedPhrase } from './words';
 
 export interface SearchableFood extends LibraryFood {
@@ -51,7 +51,9 @@ function createTerm(word: string): Term {
   const stem = stemWord(word);
   const portugueseStems =
     stem.length >= MINIMUM_COMPLETION_LENGTH ? listPortugueseCompletions(stem) : [stem];
-  const translations = portugueseStems.flatMap(translateToEnglish).map(text => ` ${text} `);
+  const singulars = listIrregularSingulars(word);
+  const englishStems = [...portugueseStems, ...singulars].flatMap(translateToEnglish);
+  const translations = [...singulars, ...englishStems].map(text => ` ${text} `);
   const words = [` ${stem} `, ...translations];
   const spellings = word.startsWith(stem) ? [` ${stem}`] : [` ${stem}`, ` ${word}`];
   return {
