@@ -48,6 +48,23 @@ test('the mailed link sets a new password', async ({ phone, account }) => {
   await phone.expectText('Marina Costa');
 });
 
+test('a successful retry removes the error of the first attempt', async ({ phone }) => {
+  await phone.launch();
+  await phone.tap('Sign in');
+  await phone.tap('Forgot your password?');
+  await phone.fillFields({ 'E-mail': 'nobody@example.com' });
+  await phone.setControl('connection', 'offline');
+  await phone.tap('Send link');
+  await phone.expectText(phone.t('errors.unreachable'));
+
+  await phone.setControl('connection', 'online');
+  await phone.tap('Send link');
+  await phone.expectText('Check your inbox');
+
+  // A retrying assertion would also pass when the toast expires.
+  expect(await phone.getText(phone.t('errors.unreachable')).count()).toBe(0);
+});
+
 test('signing out warns about unsent changes', async ({ phone, account }) => {
   await phone.launch(account, { connection: 'offline' });
   await phone.tap('Settings');

@@ -15,14 +15,15 @@ export function describeError(t: TFunction, error: unknown): string {
   return t(error.status === 429 ? 'errors.rateLimited' : 'errors.server');
 }
 
-/** Wraps an asynchronous action: a second tap is ignored while it runs, and a failure is shown. */
+/** Wraps an asynchronous action: a second tap is ignored, and a failure is shown until the retry. */
 export function useAction<Arguments extends unknown[]>(
   action: (...values: Arguments) => Promise<unknown>,
 ) {
   const { t } = useTranslation();
-  const { showToast } = useFeedback();
+  const { showToast, dismissToast } = useFeedback();
   const [isRunning, setIsRunning] = useState(false);
   const isLocked = useRef(false);
+  const hasFailed = useRef(false);
 
   async function run(...values: Arguments): Promise<void> {
     if (isLocked.current) {
@@ -30,9 +31,14 @@ export function useAction<Arguments extends unknown[]>(
     }
     isLocked.current = true;
     setIsRunning(true);
+    if (hasFailed.current) {
+      hasFailed.current = false;
+      dismissToast();
+    }
     try {
       await action(...values);
     } catch (error) {
+      hasFailed.current = true;
       showToast(describeError(t, error), { tone: 'danger' });
     } finally {
       isLocked.current = false;

@@ -2,6 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useFeedback } from '../../context/FeedbackContext';
 import { WorkspaceContext } from '../../context/SessionContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { SyncClient } from '../../sync/syncClient';
@@ -10,6 +11,7 @@ import { Notice } from '../Notice';
 function PracticeSyncNotices({ sync, isOnline }: { sync: SyncClient; isOnline: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { dismissToast } = useFeedback();
   const isOnChangesScreen = useRoute().name === 'UnsentChanges';
   const problem = useStore(sync.loop.status, status => status.problem);
   const hasSynced = useStore(sync.state.snapshots, snapshot => snapshot.hasSynced);
@@ -35,7 +37,11 @@ function PracticeSyncNotices({ sync, isOnline }: { sync: SyncClient; isOnline: b
           tone="danger"
           icon="alert-circle-outline"
           title={t('sync.needsAttention', { count: failedCount })}
-          onPress={() => navigation.navigate('UnsentChanges')}
+          onPress={() => {
+            // A toast that says "saved" would contradict that screen.
+            dismissToast();
+            navigation.navigate('UnsentChanges');
+          }}
         />
       )}
     </>
