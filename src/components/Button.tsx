@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii, spacing, tones } from '../constants/theme';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -33,6 +34,8 @@ export function Button({
   isDisabled,
   style,
 }: ButtonProps) {
+  // A wrapped label would leave its icon alone at the edge.
+  const showsIcon = !useHasLargeText();
   const { background, border, text } = VARIANTS[variant];
   return (
     <Touchable
@@ -45,7 +48,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator color={colors[text]} aria-hidden />
       ) : (
-        icon && <Icon name={icon} size={20} color={colors[text]} />
+        icon && showsIcon && <Icon name={icon} size={20} color={colors[text]} />
       )}
       <AppText variant="bodyStrong" color={text} align="center" style={styles.label}>
         {label}

@@ -10,7 +10,7 @@ interface Props {
   title: string;
   titleColor?: ColorName;
   caption?: string;
-  /** An `Avatar` or an `IconDisc`. */
+  /** An `Avatar` or an `IconDisc`. Large text needs its width, so it must be only decoration. */
   leading?: ReactNode;
   /** A chip or a figure. It moves under the text when the text is large. */
   trailing?: ReactNode;
@@ -36,7 +36,7 @@ export function ListRow({
   const isStacked = useHasLargeText();
   const content = (
     <>
-      {leading}
+      {!isStacked && leading}
       <View style={styles.text}>
         <AppText
           variant="bodyStrong"
