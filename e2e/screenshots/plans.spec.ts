@@ -115,7 +115,7 @@ defineScene('plan-first', async ({ phone, t, account, capture }) => {
   await phone.tapRow(t('plans.meal.presets.dinner'));
   await phone.getField(t('foods.search')).waitFor();
   await phone.tap(t('common.close'));
-  await phone.getText(t('plans.draft.failed')).scrollIntoViewIfNeeded();
+  await phone.expectText(t('plans.draft.failed'));
   await capture('storage-full');
 });
 

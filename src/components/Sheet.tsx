@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../constants/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { screenStyles } from './Screen';
+import { ScreenFooter, screenStyles } from './Screen';
 
 const TALL_HEIGHT_FRACTION = 0.88;
 
@@ -20,11 +20,13 @@ interface Props {
   onClose(): void;
   /** A fixed tall sheet whose content scrolls by itself, such as a `CardList`. */
   isTall?: boolean;
+  /** The primary button, which stays in view while the content scrolls. */
+  renderFooter?(closeSheet: CloseSheet): ReactNode;
   children(closeSheet: CloseSheet): ReactNode;
 }
 
 /** A bottom sheet that opens when it mounts: `{isOpen && <Sheet …/>}`. */
-export function Sheet({ title, subtitle, onClose, isTall, children }: Props) {
+export function Sheet({ title, subtitle, onClose, isTall, renderFooter, children }: Props) {
   const { t } = useTranslation();
   const sheet = useRef<ActionSheetRef>(null);
   const afterClose = useRef<() => void>(undefined);
@@ -65,7 +67,11 @@ export function Sheet({ title, subtitle, onClose, isTall, children }: Props) {
       <View
         aria-label={title}
         role="group"
-        style={isTall ? [styles.tall, { height: maximumHeight }] : { maxHeight: maximumHeight }}
+        style={
+          isTall
+            ? [styles.tall, { height: maximumHeight }]
+            : { maxHeight: maximumHeight, flexShrink: 1 }
+        }
       >
         <View style={styles.header}>
           <View style={styles.titles}>
@@ -93,12 +99,13 @@ export function Sheet({ title, subtitle, onClose, isTall, children }: Props) {
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               screenStyles.content,
-              { paddingBottom: insets.bottom + spacing.md },
+              { paddingBottom: (renderFooter ? 0 : insets.bottom) + spacing.md },
             ]}
           >
             {children(closeSheet)}
           </ScrollView>
         )}
+        {renderFooter && <ScreenFooter>{renderFooter(closeSheet)}</ScreenFooter>}
       </View>
     </ActionSheet>
   );

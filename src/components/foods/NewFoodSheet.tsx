@@ -54,14 +54,22 @@ export function NewFoodSheet({ initialName, onCreate, onCancel }: Props) {
     return null;
   }
   return (
-    <Sheet title={t('foods.new')} subtitle={t('foods.picker.newSubtitle')} onClose={handleClose}>
+    <Sheet
+      title={t('foods.new')}
+      subtitle={t('foods.picker.newSubtitle')}
+      onClose={handleClose}
+      renderFooter={() => (
+        <>
+          {saveError && <Notice tone="danger" icon="alert-circle-outline" title={saveError} />}
+          <Button label={t('foods.form.save')} isBusy={form.isSubmitting} onPress={form.submit} />
+        </>
+      )}
+    >
       {closeSheet => {
         closeSheetRef.current = closeSheet;
         return (
           <Form form={form}>
             <FoodFormFields form={form} />
-            {saveError && <Notice tone="danger" icon="alert-circle-outline" title={saveError} />}
-            <Button label={t('foods.form.save')} isBusy={form.isSubmitting} onPress={form.submit} />
           </Form>
         );
       }}

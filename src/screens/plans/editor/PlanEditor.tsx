@@ -82,6 +82,11 @@ export function PlanEditor(options: PlanEditorOptions) {
   ) : null;
   const footer = (
     <>
+      {draft.status === 'failed' && (
+        <Notice tone="danger" icon="alert-circle-outline">
+          {t('plans.draft.failed')}
+        </Notice>
+      )}
       {wasRefused && (
         <AppText variant="smallLabel" color="danger" align="center" role="alert">
           {t('validation.summary')}
@@ -107,11 +112,6 @@ export function PlanEditor(options: PlanEditorOptions) {
     <Form form={form}>
       <Screen header={header} toolbar={allergies}>
         <KeyboardContent footer={footer}>
-          {draft.status === 'failed' && (
-            <Notice tone="danger" icon="alert-circle-outline">
-              {t('plans.draft.failed')}
-            </Notice>
-          )}
           {storedDraft && hasEdits && (
             <Notice tone="info" icon="history">
               {t('plans.draft.restored')}

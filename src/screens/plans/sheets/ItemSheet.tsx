@@ -49,6 +49,9 @@ export function ItemSheet({ editor, meal, item, allergies }: Props) {
       title={item.foodName}
       subtitle={joinCaption(formatKcal(totals.kcal), formatMacros(totals))}
       onClose={() => editor.closeSheet()}
+      renderFooter={closeSheet => (
+        <Button label={t('common.done')} isDisabled={!!error} onPress={closeSheet} />
+      )}
     >
       {closeSheet => (
         <>
@@ -102,7 +105,6 @@ export function ItemSheet({ editor, meal, item, allergies }: Props) {
             updateEntries={transform => editor.updateItems(mealId, transform)}
             closeSheet={closeSheet}
           />
-          <Button label={t('common.done')} isDisabled={!!error} onPress={closeSheet} />
         </>
       )}
     </Sheet>

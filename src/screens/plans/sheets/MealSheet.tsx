@@ -23,7 +23,11 @@ export function MealSheet({ editor, meal }: { editor: MealEditor; meal: Meal }) 
   }
 
   return (
-    <Sheet title={meal.name} onClose={() => editor.closeSheet()}>
+    <Sheet
+      title={meal.name}
+      onClose={() => editor.closeSheet()}
+      renderFooter={closeSheet => <Button label={t('common.done')} onPress={closeSheet} />}
+    >
       {closeSheet => (
         <>
           <Card>
@@ -60,7 +64,6 @@ export function MealSheet({ editor, meal }: { editor: MealEditor; meal: Meal }) 
             updateEntries={transform => editor.updateMeals(transform)}
             closeSheet={closeSheet}
           />
-          <Button label={t('common.done')} onPress={closeSheet} />
         </>
       )}
     </Sheet>
