@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { colors, spacing } from '../../constants/theme';
+import { StyleSheet, View, type TextInputProps } from 'react-native';
+import { spacing } from '../../constants/theme';
 import { AppText } from '../AppText';
+import { BoxedInput } from '../form/BoxedInput';
 import { fieldStyles, type FieldTexts } from '../form/FieldFrame';
 
 const MINIMUM_HEIGHT = 132;
@@ -14,7 +15,6 @@ type Props = FieldTexts & Pick<TextInputProps, 'value' | 'onChangeText' | 'place
  * its visible label.
  */
 export function GrowingTextInput({ label, hint, error, ...inputProps }: Props) {
-  const [isFocused, setIsFocused] = useState(false);
   const [contentHeight, setContentHeight] = useState(0);
   return (
     <View style={styles.frame}>
@@ -23,31 +23,21 @@ export function GrowingTextInput({ label, hint, error, ...inputProps }: Props) {
           {error || hint}
         </AppText>
       ) : null}
-      <View
+      <BoxedInput
+        {...inputProps}
+        isInvalid={!!error}
+        boxStyle={styles.box}
+        multiline
+        scrollEnabled={false}
+        aria-label={label}
+        accessibilityHint={error ?? hint}
+        onContentSizeChange={event => setContentHeight(event.nativeEvent.contentSize.height)}
         style={[
-          fieldStyles.box,
-          styles.box,
-          isFocused && fieldStyles.focused,
-          !!error && fieldStyles.invalid,
+          fieldStyles.input,
+          styles.input,
+          { minHeight: Math.max(contentHeight, MINIMUM_HEIGHT) },
         ]}
-      >
-        <TextInput
-          {...inputProps}
-          multiline
-          scrollEnabled={false}
-          aria-label={label}
-          accessibilityHint={error ?? hint}
-          placeholderTextColor={colors.placeholder}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
-          onContentSizeChange={event => setContentHeight(event.nativeEvent.contentSize.height)}
-          style={[
-            fieldStyles.input,
-            styles.input,
-            { minHeight: Math.max(contentHeight, MINIMUM_HEIGHT) },
-          ]}
-        />
-      </View>
+      />
     </View>
   );
 }

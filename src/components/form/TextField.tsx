@@ -1,9 +1,10 @@
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+import { BoxedInput } from './BoxedInput';
 import { FieldFrame, fieldStyles, type FieldTexts } from './FieldFrame';
 
 export interface TextFieldProps extends FieldTexts, TextInputProps {
@@ -22,34 +23,18 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const { t } = useTranslation();
-  const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      <View
-        style={[
-          fieldStyles.box,
-          isFocused && fieldStyles.focused,
-          !!error && fieldStyles.invalid,
-          secureTextEntry && styles.withButton,
-        ]}
+      <BoxedInput
+        {...inputProps}
+        isInvalid={!!error}
+        boxStyle={secureTextEntry && styles.withButton}
+        aria-label={label}
+        accessibilityHint={error ?? hint ?? unit}
+        secureTextEntry={secureTextEntry && !isRevealed}
+        style={[fieldStyles.input, inputProps.multiline && styles.multiline, style]}
       >
-        <TextInput
-          {...inputProps}
-          aria-label={label}
-          accessibilityHint={error ?? hint ?? unit}
-          placeholderTextColor={colors.placeholder}
-          secureTextEntry={secureTextEntry && !isRevealed}
-          onFocus={event => {
-            setIsFocused(true);
-            inputProps.onFocus?.(event);
-          }}
-          onBlur={event => {
-            setIsFocused(false);
-            inputProps.onBlur?.(event);
-          }}
-          style={[fieldStyles.input, inputProps.multiline && styles.multiline, style]}
-        />
         {unit ? (
           <AppText variant="caption" color="secondaryText">
             {unit}
@@ -64,7 +49,7 @@ export function TextField({
             onPress={() => setIsRevealed(!isRevealed)}
           />
         )}
-      </View>
+      </BoxedInput>
     </FieldFrame>
   );
 }

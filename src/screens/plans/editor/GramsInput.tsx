@@ -1,14 +1,8 @@
-import { useState, type Ref } from 'react';
+import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  StyleSheet,
-  TextInput,
-  useWindowDimensions,
-  View,
-  type TextInputProps,
-} from 'react-native';
+import { StyleSheet, useWindowDimensions, type TextInput, type TextInputProps } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { fieldStyles } from '../../../components/form/FieldFrame';
+import { BoxedInput } from '../../../components/form/BoxedInput';
 import { colors, fonts, spacing, TOUCH_TARGET, typography } from '../../../constants/theme';
 
 const TEXT_WIDTH = 44;
@@ -23,31 +17,19 @@ interface Props extends TextInputProps {
 export function GramsInput({ foodName, error, ...inputProps }: Props) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const [isFocused, setIsFocused] = useState(false);
   return (
-    <View
-      style={[
-        fieldStyles.box,
-        styles.box,
-        isFocused && fieldStyles.focused,
-        !!error && fieldStyles.invalid,
-      ]}
+    <BoxedInput
+      {...inputProps}
+      isInvalid={!!error}
+      boxStyle={styles.box}
+      aria-label={t('plans.item.gramsOf', { name: foodName })}
+      accessibilityHint={error}
+      style={[styles.input, { width: TEXT_WIDTH * Math.max(fontScale, 1) }]}
     >
-      <TextInput
-        {...inputProps}
-        aria-label={t('plans.item.gramsOf', { name: foodName })}
-        accessibilityHint={error}
-        onFocus={() => setIsFocused(true)}
-        onBlur={event => {
-          setIsFocused(false);
-          inputProps.onBlur?.(event);
-        }}
-        style={[styles.input, { width: TEXT_WIDTH * Math.max(fontScale, 1) }]}
-      />
       <AppText variant="caption" color="secondaryText" aria-hidden>
         {t('units.g')}
       </AppText>
-    </View>
+    </BoxedInput>
   );
 }
 
