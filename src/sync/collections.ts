@@ -112,8 +112,15 @@ const ALL_COLLECTIONS: Collection[] = [
   PLAN_TARGETS,
 ];
 
+const COLLECTIONS_BY_RESOURCE = new Map(
+  RESOURCES.map(resource => [
+    resource,
+    ALL_COLLECTIONS.filter(collection => collection.resource === resource),
+  ]),
+);
+
 export function getCollections(resource: Resource): Collection[] {
-  return ALL_COLLECTIONS.filter(collection => collection.resource === resource);
+  return COLLECTIONS_BY_RESOURCE.get(resource) ?? [];
 }
 
 export function getPartitionName(collection: Collection, key: string): string {

@@ -56,8 +56,13 @@ function planPartitionEdits(changes: RecordChange[], primaries: Partitions) {
   const addEdit = (name: string, id: string, entry: Entry | null) =>
     edits.set(name, (edits.get(name) ?? new Map()).set(id, entry));
 
+  const storedRecords = new Map<string, Map<string, Entry>>();
+  primaries.forEach((entries, name) =>
+    storedRecords.set(name, new Map(entries.map(entry => [entry.id, entry]))),
+  );
+
   for (const { resource, id, primaryPartition, next } of changes) {
-    const previous = primaries.get(primaryPartition)?.find(entry => entry.id === id);
+    const previous = storedRecords.get(primaryPartition)?.get(id);
     for (const collection of getCollections(resource)) {
       for (const key of previous ? collection.getKeys(previous as SyncedRecord) : []) {
         addEdit(getPartitionName(collection, key), id, null);
@@ -165,7 +170,8 @@ export class Replica {
 
   private async buildUpdatedPartitions(page: ChangePage): Promise<Partitions> {
     const changes = [...listPageChanges(page), ...(await this.listDependentRemovals(page))];
-    const primaries = await this.readPartitions(changes.map(change => change.primaryPartition));
+    const primaryNames = new Set(changes.map(change => change.primaryPartition));
+    const primaries = await this.readPartitions([...primaryNames]);
     const edits = planPartitionEdits(changes, primaries);
     const others = await this.readPartitions(
       [...edits.keys()].filter(name => !primaries.has(name)),
