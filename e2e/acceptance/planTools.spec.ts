@@ -84,7 +84,8 @@ test('offline, a new patient gets a five-meal PDF in at most 20 taps', async ({ 
   await phone.tap('New patient');
   for (const [label, text] of Object.entries({ Name: 'João Conceição', Height: '178' })) {
     await phone.getField(label).click();
-    await phone.page.keyboard.type(text);
+    // The preview selects a focused field's text in a timer, which would erase instant keystrokes.
+    await phone.getField(label).fill(text);
   }
   await phone.pickDateOrTime('Birth date', '1990-03-15');
   await phone.chooseRadio('Male');
